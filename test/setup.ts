@@ -1,0 +1,5 @@
+// SafeAreaProvider renders no children until the native side reports its insets.
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
