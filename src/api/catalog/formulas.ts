@@ -1,3 +1,4 @@
+import { requireRecord } from './requireRecord';
 import { subtopicFiles } from './subtopicFiles';
 import type { Topic } from './topics';
 import { getUnit, listUnitsInCategory, type Quantity } from './units';
@@ -77,9 +78,7 @@ export function findFormula(formulaId: string): Formula | undefined {
 }
 
 export function getFormula(formulaId: string): Formula {
-  const formula = findFormula(formulaId);
-  if (!formula) throw new Error(`formulaId "${formulaId}" is not in the catalogue`);
-  return formula;
+  return requireRecord(findFormula(formulaId), 'formulaId', formulaId);
 }
 
 export function getVariable(formula: Formula, symbol: string): FormulaVariable {

@@ -1,5 +1,17 @@
+export { findBody, getBody, listBodies } from './bodies';
+export type { Body } from './bodies';
+export { findConstant, getConstant, listConstants } from './constants';
+export type { Constant } from './constants';
+export { getDataVersion, listDataVersions } from './dataVersions';
+export type { DataVersion } from './dataVersions';
+export { ELEMENT_CATEGORIES } from './elementCategories';
+export type { ElementCategory } from './elementCategories';
+export { findElement, getElement, listElements } from './elements';
+export type { ChemicalElement } from './elements';
 export { findFormula, getFormula, getVariable, listFormulas } from './formulas';
 export type { Formula, FormulaVariable } from './formulas';
+export { findGreekLetter, listGreekLetters } from './greekLetters';
+export type { GreekLetter } from './greekLetters';
 export { ITEM_KINDS } from './itemKinds';
 export type { ItemKind, ItemReference } from './itemKinds';
 export { TOPICS } from './topics';

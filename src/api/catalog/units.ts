@@ -1,4 +1,5 @@
 import unitRecords from './data/units.json';
+import { requireRecord } from './requireRecord';
 
 /** base = value × factorToBase + offsetToBase. The first unit of a category is its SI base unit. */
 export interface Unit {
@@ -33,7 +34,5 @@ export function findUnit(unitId: string): Unit | undefined {
 }
 
 export function getUnit(unitId: string): Unit {
-  const unit = findUnit(unitId);
-  if (!unit) throw new Error(`unitId "${unitId}" is not in the catalogue`);
-  return unit;
+  return requireRecord(findUnit(unitId), 'unitId', unitId);
 }
