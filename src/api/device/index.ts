@@ -1,0 +1,1 @@
+export type { Clipboard, LinkOpener, Services, WebViewComponent, WebViewHandle } from './types';
