@@ -1,0 +1,30 @@
+export { compileExpression, evaluateExpression } from './compile';
+export type { SymbolValues } from './compile';
+export { evaluateArithmetic } from './evaluateArithmetic';
+export { memoize } from './memoize';
+export { getEquation, parseEquation, parseExpression } from './parse';
+export type { ParsedEquation, ParsedExpression } from './parse';
+export { MAX_EXPRESSION_LENGTH, MAX_NESTING_DEPTH } from './parseError';
+export type { ParseError, ParseErrorReason } from './parseError';
+export type { ParseOptions } from './parseOptions';
+export { removeRoundingResidue } from './roundingResidue';
+export {
+  applyFunction,
+  applyOperator,
+  findOddDenominatorFraction,
+  findOddRootPower,
+} from './scalars';
+export type { RealFunction } from './scalars';
+export { formatSuperscript } from './scriptCharacters';
+export {
+  formatSymbol,
+  PLUS_MINUS_SYMBOL,
+  printSymbolLatex,
+  printSymbolSpeech,
+  printSymbolText,
+  splitSymbolMarkup,
+} from './symbols';
+export type { SymbolMarkupPart } from './symbols';
+export { listSymbols } from './traverse';
+export { FUNCTION_NAMES } from './types';
+export type { BinaryOperator, DecimalSeparator, Equation, Expression, FunctionName } from './types';

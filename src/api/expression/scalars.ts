@@ -1,0 +1,108 @@
+import type { BinaryOperator, Expression, FunctionName } from './types';
+
+export type RealFunction = (x: number) => number;
+
+const { abs, cbrt, cos, pow, sin, tan } = Math;
+
+/** An angle within this relative distance of a non-zero multiple of π/2 is that multiple. */
+const ANGLE_TOLERANCE = 3 * Number.EPSILON;
+/** Above this magnitude the tolerance would cover a noticeable part of each period. */
+const MAX_EXACT_ANGLE = 1e9;
+
+// Beside one of its zeros, sin or cos equals the distance to that zero, so value / angle is the
+// relative distance. At angle 0 the ratio is not finite, and the value is returned unchanged.
+function createExactAtZeros(evaluate: RealFunction): RealFunction {
+  return angle => {
+    const value = evaluate(angle);
+    const ratio = value / angle;
+    return ratio < ANGLE_TOLERANCE && ratio > -ANGLE_TOLERANCE && abs(angle) < MAX_EXACT_ANGLE
+      ? 0
+      : value;
+  };
+}
+
+const evaluateFiniteTangent = createExactAtZeros(tan);
+
+function evaluateTangent(angle: number): number {
+  const value = evaluateFiniteTangent(angle);
+  const isPole = abs(value * angle) * ANGLE_TOLERANCE > 1 && abs(angle) < MAX_EXACT_ANGLE;
+  return isPole ? Infinity : value;
+}
+
+export const FUNCTIONS: Readonly<Record<FunctionName, RealFunction>> = {
+  sin: createExactAtZeros(sin),
+  cos: createExactAtZeros(cos),
+  tan: evaluateTangent,
+  asin: Math.asin,
+  acos: Math.acos,
+  atan: Math.atan,
+  exp: Math.exp,
+  ln: Math.log,
+  log: Math.log10,
+  sqrt: Math.sqrt,
+  abs,
+};
+
+/** NaN outside the function's domain. sin π and cos π/2 are 0, and tan π/2 is Infinity. */
+export function applyFunction(name: FunctionName, argument: number): number {
+  return FUNCTIONS[name](argument);
+}
+
+/** IEEE 754 arithmetic. A negative base to a fraction is NaN here; see `findOddRootPower`. */
+export function applyOperator(operator: BinaryOperator, left: number, right: number): number {
+  switch (operator) {
+    case '+':
+      return left + right;
+    case '-':
+      return left - right;
+    case '*':
+      return left * right;
+    case '/':
+      return left / right;
+    case '^':
+      return pow(left, right);
+  }
+}
+
+function findLiteralInteger(expression: Expression): number | undefined {
+  if (expression.type === 'negation') {
+    const value = findLiteralInteger(expression.operand);
+    return value === undefined ? undefined : -value;
+  }
+  const isInteger = expression.type === 'number' && Number.isSafeInteger(expression.value);
+  return isInteger ? expression.value : undefined;
+}
+
+/** The literal fraction that `exponent` spells, if its reduced denominator is odd. */
+export function findOddDenominatorFraction(
+  exponent: Expression,
+): { numerator: number; denominator: number } | undefined {
+  if (exponent.type === 'negation') {
+    const fraction = findOddDenominatorFraction(exponent.operand);
+    return fraction && { ...fraction, numerator: -fraction.numerator };
+  }
+  if (exponent.type !== 'binary' || exponent.operator !== '/') return undefined;
+  let numerator = findLiteralInteger(exponent.left);
+  let denominator = findLiteralInteger(exponent.right);
+  if (numerator === undefined || !denominator) return undefined;
+  while (numerator % 2 === 0 && denominator % 2 === 0) {
+    numerator /= 2;
+    denominator /= 2;
+  }
+  if (denominator % 2 === 0) return undefined;
+  return { numerator: numerator * Math.sign(denominator), denominator: abs(denominator) };
+}
+
+/**
+ * If `exponent` is a literal fraction with an odd denominator, returns the function that raises a
+ * base of either sign to it: (-8)^(1/3) is -2.
+ */
+export function findOddRootPower(exponent: Expression): RealFunction | undefined {
+  const fraction = findOddDenominatorFraction(exponent);
+  if (!fraction) return undefined;
+  const { numerator, denominator } = fraction;
+  if (denominator === 3) return base => pow(cbrt(base), numerator);
+  const negativeBaseSign = numerator % 2 === 0 ? 1 : -1;
+  const power = numerator / denominator;
+  return base => (base < 0 ? negativeBaseSign * pow(-base, power) : pow(base, power));
+}
