@@ -1,0 +1,2 @@
+export { searchCatalog } from './searchCatalog';
+export { isSearchIndexReady, prepareSearchIndex } from './searchIndex';
