@@ -1,5 +1,5 @@
 import { evaluateExpression } from './compile';
-import { removeRoundingResidue } from './roundingResidue';
+import { addWithoutResidue } from './roundingResidue';
 import { applyFunction, applyOperator, findOddRootPower } from './scalars';
 import type { Expression } from './types';
 
@@ -36,10 +36,7 @@ function evaluateBinary(expression: Extract<Expression, { type: 'binary' }>): Ar
   if (left.value === 0 || right.value === 0) return checkDefined(value);
   const isSum = operator === '+' || operator === '-';
   if (!isSum || !Number.isFinite(value)) return checkRange(value, expression);
-  if (Number.isSafeInteger(left.value) && Number.isSafeInteger(right.value))
-    return checkDefined(value);
-  const operandMagnitude = Math.max(Math.abs(left.value), Math.abs(right.value));
-  return checkDefined(removeRoundingResidue(value, operandMagnitude));
+  return checkDefined(addWithoutResidue(left.value, operator === '+' ? right.value : -right.value));
 }
 
 /**

@@ -7,7 +7,17 @@ export type { ParsedEquation, ParsedExpression } from './parse';
 export { MAX_EXPRESSION_LENGTH, MAX_NESTING_DEPTH } from './parseError';
 export type { ParseError, ParseErrorReason } from './parseError';
 export type { ParseOptions } from './parseOptions';
-export { removeRoundingResidue } from './roundingResidue';
+export type { PrintOptions } from './print/fragment';
+export {
+  printEquationLatex,
+  printEquationSpeech,
+  printEquationText,
+  printLatex,
+  printSpeech,
+  printText,
+} from './print/printers';
+export type { SpeechOptions } from './print/printers';
+export { addWithoutResidue, removeRoundingResidue } from './roundingResidue';
 export {
   applyFunction,
   applyOperator,

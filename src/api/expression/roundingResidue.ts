@@ -3,8 +3,6 @@ const RELATIVE_ROUNDING_ERROR = 2 * Number.EPSILON;
 /**
  * Returns the short decimal (or 0) that `value` differs from only by rounding, otherwise `value`.
  * `operandMagnitude` is the largest term that `value` was summed from, which scales the error.
- *
- * @example removeRoundingResidue(273.25 - 273.15, 273.25) // 0.1, not 0.10000000000002274
  */
 export function removeRoundingResidue(value: number, operandMagnitude = 0): number {
   if (!Number.isFinite(value)) return value;
@@ -16,4 +14,10 @@ export function removeRoundingResidue(value: number, operandMagnitude = 0): numb
   const reliableDigitCount = Math.floor(Math.log10(magnitude / scale / RELATIVE_ROUNDING_ERROR));
   const rounded = Number(value.toPrecision(Math.max(1, reliableDigitCount - 1)));
   return Math.abs(rounded - value) <= tolerance ? rounded : value;
+}
+
+/** Adds as decimals do: 273.25 + -273.15 is 0.1, not 0.10000000000002274. */
+export function addWithoutResidue(left: number, right: number): number {
+  if (Number.isSafeInteger(left) && Number.isSafeInteger(right)) return left + right;
+  return removeRoundingResidue(left + right, Math.max(Math.abs(left), Math.abs(right)));
 }
