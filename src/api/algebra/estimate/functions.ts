@@ -1,0 +1,143 @@
+import type { FunctionName } from '../../expression';
+import {
+  cancelResidue,
+  createEstimate,
+  createExact,
+  divideEstimates,
+  type Estimate,
+  MAX_ROUNDING_TOLERANCE,
+  multiplyEstimates,
+  negateEstimate,
+  NOT_REAL,
+  subtractEstimates,
+  UNDEFINED,
+  UNDERFLOW,
+} from './arithmetic';
+
+const { abs, cos, max, min, sin, sqrt } = Math;
+const { EPSILON } = Number;
+
+const ONE = createExact(1);
+const UNIT_INTERVAL: Estimate = { value: 0, low: 0, error: 1 };
+/** Below this argument, exp and cos are computed as 1 plus an accurate small part. */
+const SMALL_ARGUMENT = 0.5;
+const MAX_MULTIPLIED_EXPONENT = 64;
+
+/** For a `value` from the math library, which is accurate to one ulp. */
+function createRounded(value: number, correction: number, error: number): Estimate {
+  return createEstimate(value, correction, error + EPSILON * abs(value));
+}
+
+function estimateSquareRoot(argument: Estimate): Estimate {
+  const { value, error } = argument;
+  if (value < 0) return NOT_REAL;
+  if (argument === UNDERFLOW) return UNDERFLOW;
+  if (value === 0) return createEstimate(0, 0, sqrt(error));
+  const root = sqrt(value);
+  const square = multiplyEstimates(createExact(root), createExact(root));
+  const correction = (value - square.value - square.low + argument.low) / (2 * root);
+  return createEstimate(root, correction, error / (root + sqrt(max(value - error, 0))));
+}
+
+function estimateExponential({ value, low, error }: Estimate): Estimate {
+  const power = Math.exp(value);
+  if (power === 0) return UNDERFLOW;
+  const powerError = power * Math.expm1(error);
+  return abs(value) < SMALL_ARGUMENT
+    ? createEstimate(1, Math.expm1(value), powerError)
+    : createRounded(power, power * low, powerError);
+}
+
+function estimateLogarithm(
+  { value, low, error }: Estimate,
+  getLogarithm: (value: number) => number,
+  slopeAtOne: number,
+): Estimate {
+  if (value <= 0) return value === 0 ? UNDEFINED : NOT_REAL;
+  const naturalError = error < value ? -Math.log1p(-error / value) : Infinity;
+  return createRounded(getLogarithm(value), (slopeAtOne * low) / value, slopeAtOne * naturalError);
+}
+
+function estimateSinusoid(angle: Estimate, value: number, slope: number): Estimate {
+  if (angle.error > 1 && Number.isFinite(angle.value)) return UNIT_INTERVAL;
+  const error = (abs(slope) + angle.error / 2) * angle.error;
+  return cancelResidue(createRounded(value, slope * angle.low, error), min(abs(angle.value), 1));
+}
+
+function estimateSine(angle: Estimate): Estimate {
+  return angle === UNDERFLOW ? angle : estimateSinusoid(angle, sin(angle.value), cos(angle.value));
+}
+
+function estimateCosine(angle: Estimate): Estimate {
+  const { value, error } = angle;
+  return abs(value) < SMALL_ARGUMENT
+    ? createEstimate(1, -2 * sin(value / 2) ** 2, (abs(value) + error / 2) * error)
+    : estimateSinusoid(angle, cos(value), -sin(value));
+}
+
+function estimateMagnitude(argument: Estimate): Estimate {
+  return argument.value < 0 ? negateEstimate(argument) : argument;
+}
+
+/** asin and acos as atan2 of `ratio` and √(1 − ratio²), which stays accurate next to ±1. */
+function estimateAngle(ratio: Estimate, name: 'asin' | 'acos'): Estimate {
+  const complement = estimateSquareRoot(subtractEstimates(ONE, multiplyEstimates(ratio, ratio)));
+  if (complement === NOT_REAL) return NOT_REAL;
+  const [sine, cosine] = name === 'asin' ? [ratio, complement] : [complement, ratio];
+  return createRounded(
+    Math.atan2(sine.value, cosine.value),
+    cosine.value * sine.low - sine.value * cosine.low,
+    abs(cosine.value) * sine.error + abs(sine.value) * cosine.error,
+  );
+}
+
+function estimateArctangent({ value, low, error }: Estimate): Estimate {
+  const maxSlope = 1 / (1 + max(abs(value) - error, 0) ** 2);
+  return createRounded(Math.atan(value), maxSlope * low, maxSlope * error);
+}
+
+export const FUNCTION_ESTIMATORS: Record<FunctionName, (argument: Estimate) => Estimate> = {
+  sin: estimateSine,
+  cos: estimateCosine,
+  tan: angle => divideEstimates(estimateSine(angle), estimateCosine(angle)),
+  asin: ratio => estimateAngle(ratio, 'asin'),
+  acos: ratio => estimateAngle(ratio, 'acos'),
+  atan: estimateArctangent,
+  exp: estimateExponential,
+  ln: argument => estimateLogarithm(argument, Math.log, 1),
+  log: argument => estimateLogarithm(argument, Math.log10, Math.LOG10E),
+  sqrt: estimateSquareRoot,
+  abs: estimateMagnitude,
+};
+
+function estimateIntegerPower(base: Estimate, exponent: number): Estimate {
+  if (exponent < 0) return divideEstimates(ONE, estimateIntegerPower(base, -exponent));
+  if (exponent <= 1) return exponent === 0 ? ONE : base;
+  const evenPower = estimateIntegerPower(multiplyEstimates(base, base), Math.floor(exponent / 2));
+  return exponent % 2 === 0 ? evenPower : multiplyEstimates(evenPower, base);
+}
+
+/** A negative `base` needs an integer `exponent`. */
+export function estimatePower(base: Estimate, exponent: Estimate): Estimate {
+  const isInteger = Number.isInteger(exponent.value);
+  if (exponent.error < MAX_ROUNDING_TOLERANCE) {
+    if (exponent.value === 0.5) return estimateSquareRoot(base);
+    if (isInteger && abs(exponent.value) <= MAX_MULTIPLIED_EXPONENT) {
+      return estimateIntegerPower(base, exponent.value);
+    }
+  }
+  if (base.value < 0 && !isInteger) return NOT_REAL;
+  if (base.value === 0) {
+    if (exponent.value < 0) return UNDEFINED;
+    return base === UNDERFLOW ? base : createEstimate(0, 0, base.error ** exponent.value);
+  }
+
+  const baseLogarithm = FUNCTION_ESTIMATORS.ln(estimateMagnitude(base));
+  const logarithm = multiplyEstimates(exponent, baseLogarithm);
+  const power = base.value ** exponent.value;
+  if (power === 0) return UNDERFLOW;
+  if (power > 0 && abs(logarithm.value) < SMALL_ARGUMENT) return estimateExponential(logarithm);
+  const correction = (exponent.value * base.low) / base.value + exponent.low * baseLogarithm.value;
+  const error = abs(power) * Math.expm1(logarithm.error);
+  return createRounded(power, power * Math.expm1(correction), error);
+}

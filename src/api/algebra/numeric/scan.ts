@@ -1,0 +1,106 @@
+import { bisectBoundary, bisectSignChange, findMinimumNearZero, refineExtremum } from './refine';
+import type { Residual } from './residual';
+
+const { abs, max, sign } = Math;
+
+/** A sample must be below a neighbour by this ratio to be a local minimum rather than noise. */
+const MINIMUM_PROMINENCE = 1 + 1e-12;
+/** The digits that `refineExtremum` determines. */
+const DOUBLE_ROOT_DIGITS = 10;
+
+/** A point that needs a finer grid around it, out to `start` and `end`. */
+export interface Feature {
+  kind: 'root' | 'singularity';
+  x: number;
+  start: number;
+  end: number;
+}
+
+type FoundPoint = Pick<Feature, 'kind' | 'x'>;
+
+/** An asymptote satisfies the equation within rounding too, but not at an isolated point. */
+function isIsolatedRoot(residual: Residual, x: number, start: number, end: number): boolean {
+  const { classifyPoint } = residual;
+  return classifyPoint(x) === 'root' && [start, end].some(at => classifyPoint(at) === 'non-root');
+}
+
+function resolveSignChange(residual: Residual, start: number, end: number): FoundPoint[] {
+  const { evaluate, evaluateAccurately } = residual;
+  const x = bisectSignChange(evaluate, start, end);
+  if (isIsolatedRoot(residual, x, start, end)) return [{ kind: 'root', x }];
+  const isConverging = abs(evaluate(x)) <= Math.min(abs(evaluate(start)), abs(evaluate(end)));
+  if (!isConverging) return [{ kind: 'singularity', x }];
+
+  // Cancellation in doubles has moved or invented the sign change.
+  if (sign(evaluateAccurately(start)) * sign(evaluateAccurately(end)) !== -1) return [];
+  const root = bisectSignChange(evaluateAccurately, start, end);
+  return residual.classifyPoint(root) === 'root' ? [{ kind: 'root', x: root }] : [];
+}
+
+/** Finds a double root, or two close roots, where the residual approaches 0 and turns back. */
+function resolveMinimum(residual: Residual, bracket: readonly number[]): FoundPoint[] {
+  const { evaluate } = residual;
+  const [start, , end] = bracket;
+  const outerSign = sign(evaluate(start));
+  const minimum = findMinimumNearZero(x => outerSign * evaluate(x), bracket);
+  if (minimum === undefined) return [];
+
+  const vertex = refineExtremum(evaluate, minimum);
+  const doubleRoot = [Number(vertex.toPrecision(DOUBLE_ROOT_DIGITS)), vertex, minimum].find(x =>
+    isIsolatedRoot(residual, x, start, end),
+  );
+  if (doubleRoot !== undefined) return [{ kind: 'root', x: doubleRoot }];
+  if (outerSign * evaluate(minimum) >= 0) return [];
+  return [
+    ...resolveSignChange(residual, start, minimum),
+    ...resolveSignChange(residual, minimum, end),
+  ];
+}
+
+function resolveDomainEdge(residual: Residual, inside: number, outside: number): FoundPoint[] {
+  const [x] = bisectBoundary(at => !Number.isNaN(residual.evaluate(at)), inside, outside);
+  return [{ kind: isIsolatedRoot(residual, x, inside, inside) ? 'root' : 'singularity', x }];
+}
+
+/** Finds the roots, poles and domain edges that the ascending `points` reveal. */
+export function scanGrid(residual: Residual, points: readonly number[]): Feature[] {
+  const samples = points.map(residual.sample);
+  const lastIndex = points.length - 1;
+  const features: Feature[] = [];
+  const addFeatures = (found: FoundPoint[], firstIndex: number, endIndex: number): void => {
+    const start = points[max(firstIndex - 1, 0)];
+    const end = points[Math.min(endIndex + 1, lastIndex)];
+    features.push(...found.map(point => ({ ...point, start, end })));
+  };
+
+  // Zero samples are skipped, so a run of them is one root between its non-zero neighbours.
+  let previousIndex = samples.findIndex(sample => sample !== 0);
+  for (let index = previousIndex + 1; index <= lastIndex; index += 1) {
+    const sample = samples[index];
+    if (sample === 0) continue;
+    const previous = samples[previousIndex];
+    const start = points[previousIndex];
+    const end = points[index];
+    const hasSameSign = sample > 0 ? previous > 0 : sample < 0 && previous < 0;
+
+    if (hasSameSign && index - previousIndex > 1) {
+      const middle = points[Math.floor((previousIndex + index) / 2)];
+      addFeatures(resolveMinimum(residual, [start, middle, end]), previousIndex, index);
+    } else if (hasSameSign) {
+      const fall = previous / sample;
+      const rise = index < lastIndex ? samples[index + 1] / sample : 0;
+      if (fall > 1 && rise >= 1 && max(fall, rise) > MINIMUM_PROMINENCE) {
+        const bracket = [start, end, points[index + 1]];
+        addFeatures(resolveMinimum(residual, bracket), previousIndex, index + 1);
+      }
+    } else if (sign(previous) === -sign(sample)) {
+      addFeatures(resolveSignChange(residual, start, end), previousIndex, index);
+    } else if (index - previousIndex === 1 && Number.isFinite(previous)) {
+      addFeatures(resolveDomainEdge(residual, start, end), previousIndex, index);
+    } else if (index - previousIndex === 1 && Number.isFinite(sample)) {
+      addFeatures(resolveDomainEdge(residual, end, start), previousIndex, index);
+    }
+    previousIndex = index;
+  }
+  return features;
+}

@@ -1,0 +1,180 @@
+import { getEquation } from '../expression';
+import { createInput } from './estimate/arithmetic';
+import { createScope } from './estimate/estimateExpression';
+import { searchRoots } from './numeric/searchRoots';
+import {
+  findPeriod,
+  hasRootsAccumulatingAtZero,
+  listPhases,
+  reduceToLeastPeriod,
+  restrictToPeriod,
+} from './periodicity';
+import {
+  isWithinBounds,
+  MAX_ROOT_COUNT,
+  snapToBounds,
+  sortDistinct,
+  takeByMagnitude,
+} from './selectRoots';
+import { executePlan } from './symbolic/executePlan';
+import { findKnownFailure } from './symbolic/failures';
+import { getPlan } from './symbolic/plan';
+import type { Branch, Candidate, Contradiction, Failure } from './symbolic/types';
+import { createResidual } from './tree';
+import type {
+  EquationRequest,
+  FailureStatus,
+  Problem,
+  SolveMethod,
+  SolveResult,
+  VariableRequest,
+} from './types';
+
+/** A result, with what the working needs to explain it. */
+export interface Solution {
+  result: SolveResult;
+  /** For a symbolic method, each listed or rejected root with the branches that lead to it. */
+  derivations: Derivation[];
+  contradictions: Contradiction[];
+}
+
+export interface Derivation {
+  root: number;
+  branches: readonly Branch[];
+}
+
+function createFailedSolution({ status, contradictions }: Failure): Solution {
+  const result: SolveResult = status === 'no-solution' ? { status, rejectedRoots: [] } : { status };
+  return { result, derivations: [], contradictions };
+}
+
+function createResult(
+  values: number[],
+  problem: Problem,
+  method: SolveMethod,
+  hasUnlistedRoots: boolean,
+): SolveResult {
+  const distinctValues = sortDistinct(values);
+  const roots = distinctValues.filter(value => isWithinBounds(value, problem));
+  const outsideValues = distinctValues.filter(value => !isWithinBounds(value, problem));
+  const rejectedRoots = takeByMagnitude(outsideValues, MAX_ROOT_COUNT, 'nearest');
+  if (roots.length === 0) return { status: 'no-solution', rejectedRoots };
+
+  const isTruncated = hasUnlistedRoots || roots.length > MAX_ROOT_COUNT;
+  const listedEnd = isTruncated && hasRootsAccumulatingAtZero(problem) ? 'farthest' : 'nearest';
+  const listedRoots = isTruncated ? takeByMagnitude(roots, MAX_ROOT_COUNT, listedEnd) : roots;
+  return { status: 'solved', roots: listedRoots, method, rejectedRoots, period: null, isTruncated };
+}
+
+/**
+ * A periodic branch has infinitely many roots outside the bounds. Only its principal one is kept as
+ * rejected, and only if the branch has no root within the bounds.
+ */
+function listDerivations(candidates: Candidate[], problem: Problem): Derivation[] {
+  const derivations = candidates.map(({ root, branches }) => ({
+    root: snapToBounds(root, problem),
+    branches,
+  }));
+  const accepted = derivations.filter(({ root }) => isWithinBounds(root, problem));
+  const isPrincipalOfRejectedBranch = ({ branches }: Derivation): boolean =>
+    branches.every(branch => !branch.periodIndex) &&
+    accepted.every(other =>
+      other.branches.some(
+        ({ template, sign }, index) =>
+          template !== branches[index].template || sign !== branches[index].sign,
+      ),
+    );
+  return derivations.filter(
+    derivation =>
+      isWithinBounds(derivation.root, problem) || isPrincipalOfRejectedBranch(derivation),
+  );
+}
+
+function solveSymbolically(problem: Problem): Solution | undefined {
+  const plan = getPlan(problem.equation, problem.unknown);
+  const outcome = plan && executePlan(plan, problem);
+  if (!outcome) return undefined;
+
+  const { candidates, failures } = outcome;
+  const findFailure = (status: FailureStatus): Failure | undefined =>
+    failures.find(failure => failure.status === status);
+  const rootlessFailure =
+    candidates.length > 0 ? undefined : (findFailure('undefined') ?? failures[0]);
+  const failure = findFailure('indeterminate') ?? rootlessFailure;
+  if (failure) return createFailedSolution(failure);
+
+  const derivations = listDerivations(candidates, problem);
+  const roots = derivations.map(({ root }) => root);
+  return {
+    result: createResult(roots, problem, 'symbolic', false),
+    derivations,
+    contradictions: [],
+  };
+}
+
+/** Widens the bounds so that rejected roots are found too, unless there are infinitely many. */
+function widenBounds(problem: Problem): Problem {
+  if (listPhases(problem).length === 0) return { ...problem, min: -Infinity, max: Infinity };
+  const margin = Math.max(((findPeriod(problem) ?? 0) - (problem.max - problem.min)) / 2, 0);
+  return { ...problem, min: problem.min - margin, max: problem.max + margin };
+}
+
+function solveNumerically(problem: Problem): Solution {
+  const outcome = searchRoots(widenBounds(problem), [problem.min, problem.max]);
+  if (outcome === 'indeterminate') {
+    return createFailedSolution({ status: outcome, contradictions: [] });
+  }
+  const roots = outcome.roots.map(root => snapToBounds(createInput(root), problem));
+  const result = createResult(roots, problem, 'numeric', outcome.isTruncated);
+  return { result, derivations: [], contradictions: [] };
+}
+
+/** A root outside the listed period is a repetition of one inside it, so none is rejected. */
+function listOnePeriod(result: SolveResult, period: number): SolveResult {
+  if (result.status !== 'solved') return result;
+  return { ...result, ...reduceToLeastPeriod(result.roots, period), rejectedRoots: [] };
+}
+
+export function findSolution({
+  equation,
+  unknown,
+  values = {},
+  min,
+  max,
+}: EquationRequest): Solution {
+  const knownFailure = findKnownFailure(createResidual(equation), unknown, createScope(values));
+  if (knownFailure) return createFailedSolution(knownFailure);
+
+  const problem = { equation, unknown, values, min: min ?? -Infinity, max: max ?? Infinity };
+  const period = Number.isFinite(problem.max - problem.min) ? undefined : findPeriod(problem);
+  const boundedProblem = period ? restrictToPeriod(problem, period) : problem;
+  const solution = solveSymbolically(boundedProblem) ?? solveNumerically(boundedProblem);
+  const result = period ? listOnePeriod(solution.result, period) : solution.result;
+  const shownRoots = [
+    ...('roots' in result ? result.roots : []),
+    ...('rejectedRoots' in result ? result.rejectedRoots : []),
+  ];
+  const derivations = shownRoots.flatMap(root =>
+    solution.derivations.filter(derivation => derivation.root === root),
+  );
+  return { ...solution, result, derivations };
+}
+
+/**
+ * Finds the real roots of `equation` for `unknown`: by isolation or collection where possible,
+ * otherwise numerically. Lists at most `MAX_ROOT_COUNT`. Throws if `values` lacks a symbol.
+ */
+export function solveParsedEquation(request: EquationRequest): SolveResult {
+  return findSolution(request).result;
+}
+
+/**
+ * `solveParsedEquation` for the text of a catalogue equation.
+ *
+ * @example
+ * solveForVariable({ equation: 'K = m*v^2/2', unknown: 'v', values: { K: 9, m: 2 }, min: 0 });
+ * // { status: 'solved', roots: [3], rejectedRoots: [-3], method: 'symbolic', … }
+ */
+export function solveForVariable(request: VariableRequest): SolveResult {
+  return solveParsedEquation({ ...request, equation: getEquation(request.equation) });
+}

@@ -1,0 +1,34 @@
+import { type Constant, type Formula, getConstant, type Quantity } from '../catalog';
+import { getEquation, listSymbols } from '../expression';
+import type { InputError } from './types';
+import { readInput } from './variables';
+
+export interface KnownValues {
+  /** The SI value of each valid input and of each constant, by symbol. */
+  values: Record<string, number>;
+  errors: Record<string, InputError>;
+}
+
+/** The constants in `formula.expression`, in order of appearance. */
+export function listFormulaConstants(formula: Formula): Constant[] {
+  const { left, right } = getEquation(formula.expression);
+  return Array.from(new Set([left, right].flatMap(listSymbols)))
+    .filter(symbol => !formula.variables.some(variable => variable.symbol === symbol))
+    .map(getConstant);
+}
+
+/** Reads an input for every variable of `formula` other than `solveFor`. */
+export function readKnownValues(
+  formula: Formula,
+  inputs: Record<string, Quantity>,
+  solveFor?: string,
+): KnownValues {
+  const { values, errors }: KnownValues = { values: {}, errors: {} };
+  for (const constant of listFormulaConstants(formula)) values[constant.id] = constant.value;
+  for (const variable of formula.variables.filter(({ symbol }) => symbol !== solveFor)) {
+    const input = readInput(variable, inputs[variable.symbol]);
+    if (typeof input === 'number') values[variable.symbol] = input;
+    else errors[variable.symbol] = input;
+  }
+  return { values, errors };
+}

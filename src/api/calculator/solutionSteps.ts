@@ -1,0 +1,117 @@
+import {
+  canSolveSymbolically,
+  type Contradiction,
+  type DisplayHints,
+  explainSolution,
+  type Explanation,
+} from '../algebra';
+import { type Formula, type FormulaVariable, getVariable } from '../catalog';
+import { type Expression, getEquation, memoize, type SymbolValues } from '../expression';
+import type { NumberFormat } from '../numbers';
+import { listFormulaConstants, readKnownValues } from './knownValues';
+import {
+  joinLines,
+  printEquality,
+  printExpressionLine,
+  printNumberLine,
+  printSymbolLine,
+} from './mathLines';
+import {
+  listConstantLines,
+  listInputConversionLines,
+  listRejectionSteps,
+  listResultConversionLines,
+  listRootLines,
+} from './quantitySteps';
+import type { FormulaRequest, FormulaResult, MathLine, SolutionStep } from './types';
+
+const MAX_CACHED_FORMULAS = 8;
+const MAX_LISTED_INDEX_COUNT = 4;
+const ELLIPSIS: MathLine = { latex: '\\dots', text: '…' };
+
+const getDisplayHints = memoize((formula: Formula): DisplayHints => {
+  const { variables, example, defaultSolveFor } = formula;
+  const exampleQuantities = { ...example.inputs, [defaultSolveFor]: example.answer };
+  return {
+    equation: getEquation(formula.expression),
+    nonNegativeSymbols: [
+      ...variables.filter(({ min }) => min !== null && min >= 0).map(({ symbol }) => symbol),
+      ...listFormulaConstants(formula).map(({ id }) => id),
+    ],
+    typicalValues: readKnownValues(formula, exampleQuantities).values,
+  };
+}, MAX_CACHED_FORMULAS);
+
+/** Rearranges the textbook form of `formula` for `variable`. `values` are in SI. */
+export function explainFormula(
+  formula: Formula,
+  { symbol, min, max }: FormulaVariable,
+  values: SymbolValues,
+): Explanation {
+  return explainSolution({ unknown: symbol, values, min, max }, getDisplayHints(formula));
+}
+
+function listPeriodIndexLines({ periodIndex }: Explanation, format: NumberFormat): MathLine[] {
+  if (!periodIndex) return [];
+  const indices = periodIndex.values.map(index => printNumberLine(index, format));
+  if (indices.length > MAX_LISTED_INDEX_COUNT) indices.splice(2, indices.length - 3, ELLIPSIS);
+  return [printEquality(printSymbolLine(periodIndex.symbol), joinLines(indices, ', '))];
+}
+
+function printContradiction({ left, right, limit }: Contradiction, format: NumberFormat): MathLine {
+  const equality = printEquality(
+    printExpressionLine(left, format),
+    printExpressionLine(right, format),
+  );
+  if (!limit) return equality;
+  return joinLines([equality, printNumberLine(limit.value, format)], ` ${limit.relation} `);
+}
+
+/** The working for `result`, which is what `solveFormula` returned for `formula` and `request`. */
+export function buildSolutionSteps(
+  formula: Formula,
+  request: FormulaRequest,
+  result: FormulaResult,
+  format: NumberFormat,
+): SolutionStep[] {
+  if (result.status === 'invalid-input') return [];
+  const variable = getVariable(formula, request.solveFor);
+  const context = { formula, variable, request, result, format };
+  const { values } = readKnownValues(formula, request.inputs, request.solveFor);
+  const explanation = explainFormula(formula, variable, values);
+  const { left, right } = getEquation(formula.expression);
+  const unknown: Expression = { type: 'symbol', name: variable.symbol };
+
+  const printSides = (sides: Expression[], knownValues?: SymbolValues): MathLine[] => [
+    printEquality(...sides.map(side => printExpressionLine(side, format, knownValues))),
+  ];
+  const rearranged = explanation.rearrangements.map(expression => [unknown, expression]);
+  const substituted = rearranged.length > 0 ? rearranged : [[left, right]];
+
+  const steps: SolutionStep[] = [
+    { kind: 'convert-inputs', lines: listInputConversionLines(context) },
+    {
+      kind: 'rearrange',
+      lines: [
+        ...rearranged.flatMap(sides => printSides(sides)),
+        ...listPeriodIndexLines(explanation, format),
+      ],
+    },
+    { kind: 'list-constants', lines: listConstantLines(context) },
+    {
+      kind: canSolveSymbolically(getEquation(formula.expression), variable.symbol)
+        ? 'substitute'
+        : 'solve-numerically',
+      lines: [
+        ...substituted.flatMap(sides => printSides(sides, values)),
+        ...explanation.contradictions.map(contradiction =>
+          printContradiction(contradiction, format),
+        ),
+        ...listRootLines(context),
+      ],
+    },
+    ...listRejectionSteps(context),
+    { kind: 'convert-result', lines: listResultConversionLines(context) },
+  ];
+  return steps.filter(step => step.lines.length > 0);
+}

@@ -1,0 +1,60 @@
+import { canSolveSymbolically, solveParsedEquation } from '../algebra';
+import { type Formula, type FormulaVariable, getUnit, getVariable } from '../catalog';
+import { type Equation, getEquation, removeRoundingResidue } from '../expression';
+import { readKnownValues } from './knownValues';
+import type { FormulaRequest, FormulaResult, RejectedRoot } from './types';
+import { convertValue, findBoundViolation, isUnitOfVariable } from './variables';
+
+/** A root this close to an integer prints as one at every precision that the app offers. */
+const INTEGER_TOLERANCE = 5e-11;
+
+/** The symbolic method carries extra digits, so it is preferred to a search on either form. */
+function selectEquation(formula: Formula, unknown: string): Equation {
+  const textbookEquation = getEquation(formula.expression);
+  if (!formula.numericExpression) return textbookEquation;
+  const equations = [getEquation(formula.numericExpression), textbookEquation];
+  return equations.find(equation => canSolveSymbolically(equation, unknown)) ?? equations[0];
+}
+
+function isNonInteger(value: number): boolean {
+  return Math.abs(value - Math.round(value)) > INTEGER_TOLERANCE * Math.abs(value);
+}
+
+function describeRejectedRoots(
+  siRoots: number[],
+  variable: FormulaVariable,
+  unitId: string,
+): RejectedRoot[] {
+  return siRoots.flatMap(root => {
+    const violation = findBoundViolation(root, variable, unitId);
+    const value = convertValue(root, variable.siUnit, unitId);
+    return violation && Number.isFinite(value) ? { ...violation, value } : [];
+  });
+}
+
+/** Validates the inputs, solves in SI, and converts the roots to the result unit. */
+export function solveFormula(formula: Formula, request: FormulaRequest): FormulaResult {
+  const { solveFor, inputs, resultUnitId } = request;
+  const variable = getVariable(formula, solveFor);
+  const { values, errors } = readKnownValues(formula, inputs, solveFor);
+  if (!isUnitOfVariable(resultUnitId, variable)) errors[solveFor] = { reason: 'unknown-unit' };
+  if (Object.keys(errors).length > 0) return { status: 'invalid-input', errors };
+
+  const equation = selectEquation(formula, solveFor);
+  const { min, max } = variable;
+  const result = solveParsedEquation({ equation, unknown: solveFor, values, min, max });
+  if (result.status === 'undefined' || result.status === 'indeterminate') return result;
+  const rejectedRoots = describeRejectedRoots(result.rejectedRoots, variable, resultUnitId);
+  if (result.status === 'no-solution') return { status: 'no-solution', rejectedRoots };
+
+  const roots = result.roots.map(root => convertValue(root, variable.siUnit, resultUnitId));
+  if (!roots.every(Number.isFinite)) return { status: 'undefined' };
+  return {
+    ...result,
+    roots: Array.from(new Set(roots)),
+    rejectedRoots,
+    period:
+      result.period && removeRoundingResidue(result.period / getUnit(resultUnitId).factorToBase),
+    hasNonIntegerRoot: variable.isInteger === true && result.roots.some(isNonInteger),
+  };
+}
