@@ -8,25 +8,28 @@ const { abs, cbrt, cos, pow, sin, tan } = Math;
 const ANGLE_TOLERANCE = 3 * Number.EPSILON;
 /** Above this magnitude the tolerance would cover a noticeable part of each period. */
 const MAX_EXACT_ANGLE = 1e9;
+/** A value outside these bounds cannot pass `isResidue`, which saves the call in most cases. */
+const MAX_RESIDUE = ANGLE_TOLERANCE * MAX_EXACT_ANGLE;
+const MIN_RESIDUE = -MAX_RESIDUE;
 
-// Beside one of its zeros, sin or cos equals the distance to that zero, so value / angle is the
-// relative distance. At angle 0 the ratio is not finite, and the value is returned unchanged.
+/** Beside one of its zeros, the `value` of sin, cos, tan or cot is the distance to that zero. */
+function isResidue(value: number, angle: number): boolean {
+  return abs(value) < ANGLE_TOLERANCE * abs(angle) && abs(angle) < MAX_EXACT_ANGLE;
+}
+
 function createExactAtZeros(evaluate: RealFunction): RealFunction {
   return angle => {
     const value = evaluate(angle);
-    const ratio = value / angle;
-    return ratio < ANGLE_TOLERANCE && ratio > -ANGLE_TOLERANCE && abs(angle) < MAX_EXACT_ANGLE
-      ? 0
-      : value;
+    return value < MAX_RESIDUE && value > MIN_RESIDUE && isResidue(value, angle) ? 0 : value;
   };
 }
 
-const evaluateFiniteTangent = createExactAtZeros(tan);
-
 function evaluateTangent(angle: number): number {
-  const value = evaluateFiniteTangent(angle);
-  const isPole = abs(value * angle) * ANGLE_TOLERANCE > 1 && abs(angle) < MAX_EXACT_ANGLE;
-  return isPole ? Infinity : value;
+  const tangent = tan(angle);
+  const isNearerPole = tangent > 1 || tangent < -1;
+  const value = isNearerPole ? 1 / tangent : tangent;
+  if (value > MAX_RESIDUE || value < MIN_RESIDUE || !isResidue(value, angle)) return tangent;
+  return isNearerPole ? Infinity : 0;
 }
 
 export const FUNCTIONS: Readonly<Record<FunctionName, RealFunction>> = {

@@ -1,0 +1,114 @@
+import { compileExpression, type Expression, type RealFunction } from '../expression';
+import { approachEdge, type Edge, findLimit, POLE_CLEARANCE } from './continuity';
+import { findCriticalPoints } from './criticalPoints';
+import { listCriticalTerms } from './criticalTerms';
+import type { Grid } from './grid';
+import { getSearchGrid } from './searchGrid';
+import type { PlotPoint } from './types';
+
+export interface Segment {
+  points: PlotPoint[];
+  startsAtPole: boolean;
+  endsAtPole: boolean;
+}
+
+/** Consecutive finite points, with the x of the break on each side that has one. */
+interface Run {
+  points: PlotPoint[];
+  breakBefore?: number;
+  breakAfter?: number;
+}
+
+/** Bounds the work for a curve with more poles than a screen has pixels. */
+const MAX_CRITICAL_POINT_COUNT = 2000;
+const NO_EDGE: Edge = { points: [], isPole: false };
+
+/** Samples the curve at each critical point within a step of `grid`. A break has a non-finite y. */
+function sampleCriticalPoints(
+  expression: Expression,
+  evaluate: RealFunction,
+  grid: Grid,
+): PlotPoint[] {
+  const { xMin, xMax, step } = grid;
+  const points: PlotPoint[] = [];
+  for (const { expression: term, isSingular } of listCriticalTerms(expression)) {
+    if (points.length > MAX_CRITICAL_POINT_COUNT) break;
+    for (const x of findCriticalPoints(compileExpression(term, 'x'), getSearchGrid(term, grid))) {
+      if (xMin - x <= step && x - xMax <= step) {
+        points.push({ x, y: isSingular ? findLimit(evaluate, x, step) : evaluate(x) });
+      }
+    }
+  }
+  return points.sort((first, second) => first.x - second.x);
+}
+
+/** Merges the samples of `grid` with the ascending `criticalPoints`, splitting at each break. */
+function listRuns(
+  evaluate: RealFunction,
+  { xMin, xMax, step, count }: Grid,
+  criticalPoints: readonly PlotPoint[],
+): Run[] {
+  const runs: Run[] = [];
+  let points: PlotPoint[] = [];
+  let breakBefore: number | undefined;
+  let criticalIndex = 0;
+  let criticalX = criticalPoints[0]?.x ?? Infinity;
+  // This is the hot loop: it makes no call other than `evaluate`, and compares with local values.
+  const lastIndex = count - 1;
+  const maxY = Number.MAX_VALUE;
+  const minY = -maxY;
+  for (let index = 0; index < count || criticalX < Infinity;) {
+    let x = index < lastIndex ? xMin + index * step : xMax;
+    let y: number;
+    if (x < criticalX && index < count) {
+      y = evaluate(x);
+      index++;
+    } else {
+      ({ x, y } = criticalPoints[criticalIndex++]);
+      criticalX = criticalPoints[criticalIndex]?.x ?? Infinity;
+    }
+    if (y >= minY && y <= maxY) {
+      points[points.length] = { x, y };
+      continue;
+    }
+    if (points.length > 0) {
+      runs.push({ points, breakBefore, breakAfter: x });
+      points = [];
+    }
+    breakBefore = x;
+  }
+  return [...runs, { points, breakBefore }];
+}
+
+/** Removes, in place, the points at either end of `points` that lie outside [minX, maxX]. */
+function trimPoints(points: PlotPoint[], minX: number, maxX: number): void {
+  while (points.length > 0 && points[points.length - 1].x > maxX) points.pop();
+  while (points.length > 0 && points[0].x < minX) points.shift();
+}
+
+function buildSegment(
+  { points, breakBefore, breakAfter }: Run,
+  evaluate: RealFunction,
+  { xMin, xMax, step }: Grid,
+): Segment {
+  // A sample that misses a pole only by rounding has a meaningless value, such as 1e17.
+  const minX = breakBefore ?? -Infinity;
+  const maxX = breakAfter ?? Infinity;
+  const scale = Math.min(step, maxX - minX);
+  trimPoints(points, minX + POLE_CLEARANCE * scale, maxX - POLE_CLEARANCE * scale);
+  const extendLine = (end: PlotPoint | undefined, breakX: number | undefined): Edge =>
+    end && breakX !== undefined ? approachEdge(evaluate, end.x, breakX, scale) : NO_EDGE;
+  const head = extendLine(points[0], breakBefore);
+  const tail = extendLine(points[points.length - 1], breakAfter);
+  const extendedPoints = [...head.points].reverse().concat(points, tail.points);
+  trimPoints(extendedPoints, xMin, xMax);
+  return { points: extendedPoints, startsAtPole: head.isPole, endsAtPole: tail.isPole };
+}
+
+/** Samples `expression`, a function of x, as polylines that never cross a discontinuity. */
+export function traceCurve(expression: Expression, grid: Grid): Segment[] {
+  const evaluate = compileExpression(expression, 'x');
+  return listRuns(evaluate, grid, sampleCriticalPoints(expression, evaluate, grid))
+    .map(run => buildSegment(run, evaluate, grid))
+    .filter(segment => segment.points.length > 0);
+}
