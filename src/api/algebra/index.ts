@@ -1,3 +1,4 @@
+export { containsFraction } from './rearrange/complexity';
 export { explainSolution } from './rearrange/explain';
 export type { Explanation } from './rearrange/explain';
 export type { DisplayHints } from './rearrange/types';
@@ -5,4 +6,5 @@ export { MAX_ROOT_COUNT } from './selectRoots';
 export { solveForVariable, solveParsedEquation } from './solve';
 export { canSolveSymbolically } from './symbolic/plan';
 export type { Contradiction } from './symbolic/types';
+export { createProduct, hasOperator, isSum, listOperands } from './tree';
 export type { EquationRequest, SolveResult, VariableRequest } from './types';

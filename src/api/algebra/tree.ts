@@ -44,6 +44,12 @@ export function hasOperator<Operator extends BinaryOperator>(
   return expression.type === 'binary' && expression.operator === operator;
 }
 
+export function isSum(
+  expression: Expression,
+): expression is BinaryExpression & { operator: '+' | '-' } {
+  return hasOperator(expression, '+') || hasOperator(expression, '-');
+}
+
 export function listOperands(expression: Expression): Expression[] {
   switch (expression.type) {
     case 'negation':

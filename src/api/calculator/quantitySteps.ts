@@ -4,7 +4,6 @@ import type { NumberFormat } from '../numbers';
 import { listFormulaConstants } from './knownValues';
 import {
   appendUnitText,
-  joinLines,
   printEquality,
   printNumberLine,
   printQuantityLine,
@@ -12,6 +11,7 @@ import {
 } from './mathLines';
 import type { FormulaRequest, FormulaResult, MathLine, RejectedRoot, SolutionStep } from './types';
 import { convertValue } from './variables';
+import { createPiece, wrapPieces } from './wrapLines';
 
 interface StepContext {
   formula: Formula;
@@ -28,12 +28,12 @@ function printInUnits(
   quantity: Quantity,
   unitIds: string[],
   format: NumberFormat,
-): MathLine {
+): MathLine[] {
   const sides = unitIds.map(unitId => {
     const value = convertValue(quantity.value, quantity.unitId, unitId);
     return printQuantityLine({ value, unitId }, format);
   });
-  return printEquality(printSymbolLine(symbol), ...sides);
+  return wrapPieces([printSymbolLine(symbol), ...sides].map(side => createPiece('=', side)));
 }
 
 function listRoots(result: FormulaResult): number[] {
@@ -72,11 +72,13 @@ export function listRejectionSteps({ variable, result, format }: StepContext): S
     const roots = listRejectedRoots(result).filter(root => root.reason === reason);
     if (roots.length === 0) return [];
     const { bound } = roots[0];
-    const lines = roots.map(({ value }) => {
-      const sides = [{ ...bound, value }, bound].map(side => printQuantityLine(side, format));
-      const comparison = joinLines(sides, reason === 'below-min' ? ' < ' : ' > ');
-      return printEquality(printSymbolLine(variable.symbol), comparison);
-    });
+    const lines = roots.flatMap(({ value }) =>
+      wrapPieces([
+        createPiece('=', printSymbolLine(variable.symbol)),
+        createPiece('=', printQuantityLine({ ...bound, value }, format)),
+        createPiece(reason === 'below-min' ? '<' : '>', printQuantityLine(bound, format)),
+      ]),
+    );
     return { kind: 'reject-roots', reason, bound, lines };
   });
 }

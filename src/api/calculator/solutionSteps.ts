@@ -8,7 +8,7 @@ import {
 import { type Formula, type FormulaVariable, getVariable } from '../catalog';
 import { type Expression, getEquation, memoize, type SymbolValues } from '../expression';
 import type { NumberFormat } from '../numbers';
-import { listFormulaConstants, readKnownValues } from './knownValues';
+import { readKnownValues } from './knownValues';
 import {
   joinLines,
   printEquality,
@@ -24,20 +24,17 @@ import {
   listRootLines,
 } from './quantitySteps';
 import type { FormulaRequest, FormulaResult, MathLine, SolutionStep } from './types';
+import { createPiece, splitEquality, wrapPieces } from './wrapLines';
 
 const MAX_CACHED_FORMULAS = 8;
 const MAX_LISTED_INDEX_COUNT = 4;
 const ELLIPSIS: MathLine = { latex: '\\dots', text: '…' };
 
 const getDisplayHints = memoize((formula: Formula): DisplayHints => {
-  const { variables, example, defaultSolveFor } = formula;
+  const { example, defaultSolveFor } = formula;
   const exampleQuantities = { ...example.inputs, [defaultSolveFor]: example.answer };
   return {
     equation: getEquation(formula.expression),
-    nonNegativeSymbols: [
-      ...variables.filter(({ min }) => min !== null && min >= 0).map(({ symbol }) => symbol),
-      ...listFormulaConstants(formula).map(({ id }) => id),
-    ],
     typicalValues: readKnownValues(formula, exampleQuantities).values,
   };
 }, MAX_CACHED_FORMULAS);
@@ -58,13 +55,13 @@ function listPeriodIndexLines({ periodIndex }: Explanation, format: NumberFormat
   return [printEquality(printSymbolLine(periodIndex.symbol), joinLines(indices, ', '))];
 }
 
-function printContradiction({ left, right, limit }: Contradiction, format: NumberFormat): MathLine {
-  const equality = printEquality(
-    printExpressionLine(left, format),
-    printExpressionLine(right, format),
-  );
-  if (!limit) return equality;
-  return joinLines([equality, printNumberLine(limit.value, format)], ` ${limit.relation} `);
+function printContradiction(
+  { left, right, limit }: Contradiction,
+  format: NumberFormat,
+): MathLine[] {
+  const pieces = splitEquality([left, right], side => printExpressionLine(side, format));
+  if (limit) pieces.push(createPiece(limit.relation, printNumberLine(limit.value, format)));
+  return wrapPieces(pieces);
 }
 
 /** The working for `result`, which is what `solveFormula` returned for `formula` and `request`. */
@@ -79,14 +76,13 @@ export function buildSolutionSteps(
   const context = { formula, variable, request, result, format };
   const { values } = readKnownValues(formula, request.inputs, request.solveFor);
   const explanation = explainFormula(formula, variable, values);
-  const { left, right } = getEquation(formula.expression);
+  const equation = getEquation(formula.expression);
   const unknown: Expression = { type: 'symbol', name: variable.symbol };
 
-  const printSides = (sides: Expression[], knownValues?: SymbolValues): MathLine[] => [
-    printEquality(...sides.map(side => printExpressionLine(side, format, knownValues))),
-  ];
+  const printSides = (sides: Expression[], knownValues?: SymbolValues): MathLine[] =>
+    wrapPieces(splitEquality(sides, side => printExpressionLine(side, format, knownValues)));
   const rearranged = explanation.rearrangements.map(expression => [unknown, expression]);
-  const substituted = rearranged.length > 0 ? rearranged : [[left, right]];
+  const substituted = rearranged.length > 0 ? rearranged : [[equation.left, equation.right]];
 
   const steps: SolutionStep[] = [
     { kind: 'convert-inputs', lines: listInputConversionLines(context) },
@@ -99,12 +95,10 @@ export function buildSolutionSteps(
     },
     { kind: 'list-constants', lines: listConstantLines(context) },
     {
-      kind: canSolveSymbolically(getEquation(formula.expression), variable.symbol)
-        ? 'substitute'
-        : 'solve-numerically',
+      kind: canSolveSymbolically(equation, variable.symbol) ? 'substitute' : 'solve-numerically',
       lines: [
         ...substituted.flatMap(sides => printSides(sides, values)),
-        ...explanation.contradictions.map(contradiction =>
+        ...explanation.contradictions.flatMap(contradiction =>
           printContradiction(contradiction, format),
         ),
         ...listRootLines(context),

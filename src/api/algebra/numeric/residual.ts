@@ -1,7 +1,7 @@
 import { compileExpression, type Expression, type RealFunction } from '../../expression';
 import { createInput, type Estimate, UNDERFLOW } from '../estimate/arithmetic';
 import { createScope, estimateExpression, extendScope } from '../estimate/estimateExpression';
-import { containsSymbol, createResidual, hasOperator } from '../tree';
+import { containsSymbol, createResidual, isSum } from '../tree';
 import type { Problem } from '../types';
 
 const { abs } = Math;
@@ -24,7 +24,7 @@ export interface Residual {
 }
 
 function listSummands(expression: Expression): Expression[] {
-  if (!hasOperator(expression, '+') && !hasOperator(expression, '-')) return [expression];
+  if (!isSum(expression)) return [expression];
   return [...listSummands(expression.left), ...listSummands(expression.right)];
 }
 

@@ -3,7 +3,7 @@ import { hasOperator, listOperands } from '../tree';
 
 const SYMBOL_COST = 10;
 const NUMBER_COST = 4;
-const FRACTION_COST = 3;
+const FRACTION_COST = 7;
 const NESTED_FRACTION_COST = 100;
 
 /** True if `expression` prints with a fraction bar, which an exponent never has. */

@@ -1,28 +1,15 @@
-import {
-  type Expression,
-  listSymbols,
-  memoize,
-  PLUS_MINUS_SYMBOL,
-  printText,
-} from '../../expression';
+import { type Expression, memoize } from '../../expression';
+import { sortDistinct } from '../selectRoots';
 import { type Derivation, findSolution } from '../solve';
 import { getPlan, type Plan } from '../symbolic/plan';
-import { getTemplate } from '../symbolic/templates';
-import { type Branch, type Contradiction, TARGET_SYMBOL } from '../symbolic/types';
-import {
-  createNegation,
-  createNumber,
-  createResidual,
-  createSymbol,
-  replaceSymbols,
-} from '../tree';
+import type { Contradiction } from '../symbolic/types';
 import type { EquationRequest } from '../types';
-import { simplifyExpression } from './simplify';
+import { choosePeriodIndexSymbol, type Pattern, rearrangePattern } from './rearrangePattern';
 import type { DisplayHints } from './types';
 
 const MAX_CACHED_EQUATIONS = 8;
-const MAX_CACHED_REARRANGEMENTS = 64;
-const PERIOD_INDEX_SYMBOLS = ['k', 'j', 'k_int'];
+const MAX_CACHED_PLANS = 8;
+const MAX_CACHED_REARRANGEMENTS = 32;
 
 export interface Explanation {
   /**
@@ -37,83 +24,32 @@ export interface Explanation {
   contradictions: Contradiction[];
 }
 
-/** A path through a plan, in which a branch without `sign` or `periodIndex` keeps its symbol. */
-type Pattern = readonly Branch[];
-
-function choosePeriodIndexSymbol({ equation }: DisplayHints): string {
-  const usedSymbols = listSymbols(createResidual(equation));
-  return PERIOD_INDEX_SYMBOLS.filter(symbol => !usedSymbols.includes(symbol))[0];
+function createRearranger(hints: DisplayHints, plan: Plan): (optionsJson: string) => Expression {
+  return memoize(
+    json => rearrangePattern(plan, hints, JSON.parse(json)),
+    MAX_CACHED_REARRANGEMENTS,
+  );
 }
 
-function composeInverses(
-  { target, steps }: Plan,
-  pattern: Pattern,
-  symbols: { sign: Expression; periodIndex: Expression },
-): Expression {
-  return pattern.reduce((stepTarget, { template, sign, periodIndex }, index) => {
-    const replacements = new Map([
-      ['t', stepTarget],
-      ['s', sign === undefined ? symbols.sign : createNumber(sign)],
-      ['k', periodIndex === undefined ? symbols.periodIndex : createNumber(periodIndex)],
-    ]);
-    for (const [name, operand] of Object.entries(steps[index].operands)) {
-      replacements.set(name, replaceSymbols(operand, new Map([[TARGET_SYMBOL, stepTarget]])));
-    }
-    return replaceSymbols(getTemplate(template), replacements);
-  }, target);
-}
-
-function rearrangePattern(plan: Plan, pattern: Pattern, hints: DisplayHints): Expression {
-  const periodIndexSymbol = choosePeriodIndexSymbol(hints);
-  const context = {
-    ...hints,
-    typicalValues: { ...hints.typicalValues, [periodIndexSymbol]: 1 },
-    symbolOrder: [periodIndexSymbol, ...listSymbols(createResidual(hints.equation))],
-  };
-  const periodIndex = createSymbol(periodIndexSymbol);
-  const simplifyWithSign = (sign: Expression): Expression =>
-    simplifyExpression(composeInverses(plan, pattern, { sign, periodIndex }), context);
-
-  const plusMinus = createSymbol(PLUS_MINUS_SYMBOL);
-  const expression = simplifyWithSign(plusMinus);
-  const startsWithMinusPlus = /^[^±]*∓/.test(printText(expression));
-  return startsWithMinusPlus ? simplifyWithSign(createNegation(plusMinus)) : expression;
-}
-
-const getRearranger = memoize(
-  (hints: DisplayHints) =>
-    memoize(
-      (plan: Plan) =>
-        memoize(
-          (patternJson: string) => rearrangePattern(plan, JSON.parse(patternJson), hints),
-          MAX_CACHED_REARRANGEMENTS,
-        ),
-      MAX_CACHED_EQUATIONS,
-    ),
+const getRearrangers = memoize(
+  (hints: DisplayHints) => memoize((plan: Plan) => createRearranger(hints, plan), MAX_CACHED_PLANS),
   MAX_CACHED_EQUATIONS,
 );
 
-function serializePattern(pattern: Pattern): string {
-  return JSON.stringify(pattern, ['template', 'sign', 'periodIndex']);
-}
-
-/** Merges each pair of `patterns` that differ only in one sign, and serialises the result. */
-function mergeSignedPatterns(patterns: Pattern[]): string[] {
-  const keys = new Set(patterns.map(serializePattern));
-  const mergedKeys = patterns.map(pattern => {
-    const serializeWithSign = (stepIndex: number, sign: number | undefined): string =>
-      serializePattern(
-        pattern.map((branch, index) => (index === stepIndex ? { ...branch, sign } : branch)),
-      );
+/** Merges each pair of `patterns` that differ only in one sign. */
+function mergeSignedPatterns(patterns: Pattern[]): Pattern[] {
+  const keys = new Set(patterns.map(pattern => JSON.stringify(pattern)));
+  const merged = patterns.map(pattern => {
+    const replaceSign = (stepIndex: number, sign: number | undefined): Pattern =>
+      pattern.map((branch, index) => (index === stepIndex ? { ...branch, sign } : branch));
     for (let index = pattern.length - 1; index >= 0; index -= 1) {
       const { sign } = pattern[index];
-      if (sign && keys.has(serializeWithSign(index, -sign))) {
-        return serializeWithSign(index, undefined);
-      }
+      const hasOpposite = sign && keys.has(JSON.stringify(replaceSign(index, -sign)));
+      if (hasOpposite) return replaceSign(index, undefined);
     }
-    return serializePattern(pattern);
+    return pattern;
   });
-  return Array.from(new Set(mergedKeys));
+  return Array.from(new Map(merged.map(pattern => [JSON.stringify(pattern), pattern])).values());
 }
 
 /** The step whose period index varies among more than two `derivations`, or -1. */
@@ -136,15 +72,20 @@ export function explainSolution(
 
   const repeatingStep = findRepeatingStep(derivations);
   const patterns = derivations.map(({ branches }) =>
-    branches.map((branch, index) =>
-      index === repeatingStep ? { ...branch, periodIndex: undefined } : branch,
-    ),
+    branches.map(({ template, sign, periodIndex }, index) => ({
+      template,
+      sign,
+      periodIndex: index === repeatingStep ? undefined : periodIndex,
+    })),
   );
-  const indices = derivations.flatMap(({ branches }) => branches[repeatingStep]?.periodIndex ?? []);
-  const values = Array.from(new Set(indices)).sort((left, right) => left - right);
-  return {
-    rearrangements: mergeSignedPatterns(patterns).map(getRearranger(hints)(plan)),
-    periodIndex: values.length > 0 ? { symbol: choosePeriodIndexSymbol(hints), values } : null,
-    contradictions,
-  };
+  const { values = {} } = request;
+  const negativeSymbols = Object.keys(values).filter(symbol => values[symbol] < 0);
+  const rearrangements = mergeSignedPatterns(patterns)
+    .map(pattern => JSON.stringify({ pattern, negativeSymbols }))
+    .map(getRearrangers(hints)(plan));
+  if (repeatingStep < 0) return { rearrangements, periodIndex: null, contradictions };
+
+  const indices = derivations.map(({ branches }) => branches[repeatingStep].periodIndex ?? 0);
+  const periodIndex = { symbol: choosePeriodIndexSymbol(hints), values: sortDistinct(indices) };
+  return { rearrangements, periodIndex, contradictions };
 }

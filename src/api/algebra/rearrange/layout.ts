@@ -2,7 +2,14 @@
 import { type Expression, PLUS_MINUS_SYMBOL } from '../../expression';
 import { writeFactor } from '../terms/convertTerm';
 import { addTerms, expandTerm } from '../terms/sums';
-import type { Factor, Term } from '../terms/term';
+import {
+  createTerm,
+  divideTerms,
+  type Factor,
+  getExponent,
+  getGreatestCommonDivisor,
+  type Term,
+} from '../terms/term';
 import { createBinary, createNegation, createNumber, createProduct, createSymbol } from '../tree';
 import { containsFraction, measureComplexity, selectSimplest } from './complexity';
 import { type SignedExpression, sortFactors, sortSummands } from './order';
@@ -23,6 +30,14 @@ function writeFactors(
   return coefficient === 1 ? expressions : [createNumber(coefficient), ...expressions];
 }
 
+/** A factor with a fraction of its own follows the main fraction: ½ arcsin(gR/v²). */
+function createFraction(upper: Expression[], lower: Expression[]): Expression {
+  if (lower.length === 0) return createProduct(upper);
+  const trailing = lower.some(containsFraction) ? [] : upper.filter(containsFraction);
+  const numerator = createProduct(upper.filter(factor => !trailing.includes(factor)));
+  return createProduct([createBinary(numerator, '/', createProduct(lower)), ...trailing]);
+}
+
 function layOutProduct(term: Term, context: LayoutContext): SignedExpression {
   const { numerator, denominator, factors: signedFactors } = distributeSigns(term, context);
   const factors = signedFactors.filter(factor => !isPlusMinus(factor));
@@ -33,15 +48,10 @@ function layOutProduct(term: Term, context: LayoutContext): SignedExpression {
   const upper = writeFactors(Math.abs(numerator), upperFactors, context);
   const lower = writeFactors(denominator, lowerFactors, context);
 
-  // A factor with a fraction of its own follows the main fraction: ½ arcsin(gR/v²).
-  const flatUpper = upper.filter(factor => !containsFraction(factor));
-  const fraction = createBinary(createProduct(flatUpper), '/', createProduct(lower));
   return {
     isNegative: numerator < 0,
     hasPlusMinus: factors.length < signedFactors.length,
-    magnitude: createProduct(
-      lower.length > 0 ? [fraction, ...upper.filter(containsFraction)] : upper,
-    ),
+    magnitude: createFraction(upper, lower),
   };
 }
 
@@ -55,8 +65,9 @@ function createSummand(term: Term, context: LayoutContext): Summand {
   return { ...product, term, cost: measureComplexity(product.magnitude) };
 }
 
-function haveCommonBase(left: Term, right: Term): boolean {
-  return left.factors.some(({ base }) => right.factors.some(other => other.base.key === base.key));
+function haveCommonFactor(left: Term, right: Term): boolean {
+  if (getGreatestCommonDivisor(left.numerator, right.numerator) > 1) return true;
+  return left.factors.some(({ base }) => getExponent(right, base.key) !== 0);
 }
 
 /** Repeatedly merges the pair of summands that gains most from a common factor. */
@@ -65,7 +76,7 @@ function groupSummands(summands: Summand[], context: LayoutContext): Summand[] {
   let best = { saving: 0, summands };
   summands.forEach((left, leftIndex) => {
     for (const right of summands.slice(leftIndex + 1)) {
-      if (!haveCommonBase(left.term, right.term)) continue;
+      if (!haveCommonFactor(left.term, right.term)) continue;
       const merged = createSummand(addTerms([left.term, right.term]), context);
       const saving = left.cost + right.cost - merged.cost;
       if (saving <= best.saving) continue;
@@ -76,10 +87,9 @@ function groupSummands(summands: Summand[], context: LayoutContext): Summand[] {
   return best.saving > 0 ? groupSummands(best.summands, context) : summands;
 }
 
-function joinSummands(summands: readonly SignedExpression[]): Expression {
+function joinSummands([first, ...rest]: readonly SignedExpression[]): Expression {
   const getOperand = ({ hasPlusMinus, magnitude }: SignedExpression): Expression =>
     hasPlusMinus ? createBinary(createSymbol(PLUS_MINUS_SYMBOL), '*', magnitude) : magnitude;
-  const [first, ...rest] = sortSummands(summands);
   return rest.reduce(
     (sum, summand) => createBinary(sum, summand.isNegative ? '-' : '+', getOperand(summand)),
     first.isNegative ? createNegation(getOperand(first)) : getOperand(first),
@@ -88,15 +98,28 @@ function joinSummands(summands: readonly SignedExpression[]): Expression {
 
 function layOutSum(terms: readonly Term[], context: LayoutContext): Expression {
   const summands = terms.map(term => createSummand(term, context));
-  return joinSummands(groupSummands(summands, context));
+  return joinSummands(sortSummands(groupSummands(summands, context), context));
 }
 
-/** Compares the factored form of `term` with the one whose outermost sum is multiplied out. */
+/** Writes a(b − c)/b as a − ac/b and as a(1 − c/b), where `sum` is the factor b − c. */
+function listDistributedForms(term: Term, sum: Factor, context: LayoutContext): Expression[] {
+  const distribute = (part: Term): Term[] => expandTerm(part, base => base === sum.base);
+  const summands = distribute(term);
+  if (summands.length > MAX_DISTRIBUTED_TERM_COUNT) return [];
+  const forms = [layOutSum(summands, context)];
+
+  const outerFactors = term.factors.filter(factor => factor !== sum && factor.exponent > 0);
+  if (outerFactors.length === 0 || term.factors.some(isPlusMinus)) return forms;
+  const coefficient = Math.abs(term.numerator);
+  const innerSummands = distribute(divideTerms(term, createTerm(coefficient, 1, outerFactors)));
+  if (innerSummands.every(summand => summand.factors.length > 0)) return forms;
+  const outer = writeFactors(coefficient, outerFactors, context);
+  return [...forms, createProduct([...outer, layOutSum(innerSummands, context)])];
+}
+
 export function layOutTerm(term: Term, context: LayoutContext): Expression {
-  const sums = term.factors.filter(({ base, exponent }) => base.kind === 'sum' && exponent === 1);
-  const distributedForms = sums
-    .map(({ base }) => expandTerm(term, sum => sum === base))
-    .filter(terms => terms.length <= MAX_DISTRIBUTED_TERM_COUNT);
-  const expressions = [[term], ...distributedForms].map(terms => layOutSum(terms, context));
-  return selectSimplest(expressions, expression => expression);
+  const distributedForms = term.factors
+    .filter(({ base, exponent }) => base.kind === 'sum' && exponent === 1)
+    .flatMap(sum => listDistributedForms(term, sum, context));
+  return selectSimplest([layOutSum([term], context), ...distributedForms], form => form);
 }

@@ -1,14 +1,32 @@
-import { type Expression, listSymbols } from '../../expression';
+import { type Equation, type Expression, listSymbols } from '../../expression';
 import type { Factor } from '../terms/term';
-import { serializeExpression } from '../tree';
+import { createResidual, hasOperator, listNodes } from '../tree';
+import { containsFraction } from './complexity';
 import type { LayoutContext } from './types';
 
 const FACTOR_CLASSES = ['number', 'surd', 'constant', 'symbol', 'sum', 'radical', 'other'] as const;
+/** The customary order of letters in a product, as in ρgh, nRT, 2ax and mc². `*` is any other. */
+const LETTER_ORDER = (
+  'G mu epsilon sigma gamma kappa eta rho n N k M m q F p g h hbar a alpha ' +
+  'P I E f omega v u B A L R C * V T lambda r d x y t c'
+).split(' ');
+/** A number follows a summand with one symbol and precedes one with two: 2m + 1, but 1 + αΔT. */
+const NUMBER_SUMMAND_SIZE = 1.5;
 
 export interface SignedExpression {
   isNegative: boolean;
   hasPlusMinus: boolean;
   magnitude: Expression;
+}
+
+function sortByKeys<Item>(items: readonly Item[], listKeys: (item: Item) => number[]): Item[] {
+  if (items.length < 2) return [...items];
+  return items
+    .map(item => ({ item, keys: listKeys(item) }))
+    .sort(
+      (left, right) => left.keys.map((key, index) => key - right.keys[index]).find(Boolean) ?? 0,
+    )
+    .map(({ item }) => item);
 }
 
 function classifyFactor({ base, exponent }: Factor): (typeof FACTOR_CLASSES)[number] {
@@ -18,44 +36,62 @@ function classifyFactor({ base, exponent }: Factor): (typeof FACTOR_CLASSES)[num
   return type === 'number' || type === 'constant' || type === 'symbol' ? type : 'other';
 }
 
-function listSortKeys(factor: Factor, { symbolOrder }: LayoutContext): number[] {
-  const { base, exponent } = factor;
-  const classIndex = FACTOR_CLASSES.indexOf(classifyFactor(factor));
-  if (base.kind !== 'atom' || base.expression.type !== 'symbol') return [classIndex, 0, 0, 0];
-  const { name } = base.expression;
-  const isDifference = name.startsWith('Delta_');
-  return [classIndex, Number(isDifference), Number(exponent > 1), symbolOrder.indexOf(name)];
+function findSymbolName({ base }: Factor): string | undefined {
+  return base.kind === 'atom' && base.expression.type === 'symbol' ? base.key : undefined;
 }
 
-/** Orders factors as in 2πm r² Δt (a + b) √x sin θ. */
+function getLetterIndex(symbol: string): number {
+  const [letter] = symbol.split('_');
+  return LETTER_ORDER.indexOf(LETTER_ORDER.includes(letter) ? letter : '*');
+}
+
+/** The symbols of each product in `equation` that has no fraction, as they are written. */
+export function listWrittenProducts(equation: Equation): string[][] {
+  return listNodes(createResidual(equation))
+    .filter(node => hasOperator(node, '*') && !containsFraction(node))
+    .map(listSymbols);
+}
+
+/** Orders factors as in 2πmr²Δt(a + b)√x sin θ. Symbols written together keep their order. */
 export function sortFactors(factors: readonly Factor[], context: LayoutContext): Factor[] {
-  return factors
-    .map(factor => ({ factor, keys: listSortKeys(factor, context) }))
-    .sort(
-      (left, right) => left.keys.map((key, index) => key - right.keys[index]).find(Boolean) ?? 0,
-    )
-    .map(({ factor }) => factor);
+  const names = factors.flatMap(factor => findSymbolName(factor) ?? []);
+  const written = context.writtenProducts.find(product =>
+    names.every(name => product.includes(name)),
+  );
+  return sortByKeys(factors, factor => {
+    const classIndex = FACTOR_CLASSES.indexOf(classifyFactor(factor));
+    const name = findSymbolName(factor);
+    if (!name) return [classIndex];
+    if (written) return [classIndex, written.indexOf(name)];
+    return [
+      classIndex,
+      Number(name.startsWith('Delta_')),
+      Number(factor.exponent > 1),
+      getLetterIndex(name),
+      context.symbolOrder.indexOf(name),
+    ];
+  });
 }
 
-/** The digits in the symbols of a summand, by which R₂ + R₁ becomes R₁ + R₂. */
-function getNumbering({ magnitude }: SignedExpression): number {
-  return Number(listSymbols(magnitude).join('').replace(/\D/g, ''));
+function getSummandSize({ magnitude }: SignedExpression): number {
+  return magnitude.type === 'number' ? NUMBER_SUMMAND_SIZE : listSymbols(magnitude).length;
 }
 
-function getShape({ magnitude }: SignedExpression): string {
-  return serializeExpression(magnitude).replace(/\d/g, '');
-}
-
-/** Puts a positive summand first and a ± summand last. */
-export function sortSummands(summands: readonly SignedExpression[]): SignedExpression[] {
-  const ordinary = summands.filter(summand => !summand.hasPlusMinus);
-  const positive = ordinary.filter(summand => !summand.isNegative);
-  if (new Set(positive.map(getShape)).size === 1) {
-    positive.sort((left, right) => getNumbering(left) - getNumbering(right));
-  }
-  return [
-    ...positive,
-    ...ordinary.filter(summand => summand.isNegative),
-    ...summands.filter(summand => summand.hasPlusMinus),
-  ];
+/** Orders summands from short to long, but the shortest positive ones first and a ± one last. */
+export function sortSummands(
+  summands: readonly SignedExpression[],
+  { symbolOrder }: LayoutContext,
+): SignedExpression[] {
+  const sorted = sortByKeys(summands, summand => {
+    const { hasPlusMinus, magnitude } = summand;
+    const indices = listSymbols(magnitude).map(symbol => symbolOrder.indexOf(symbol));
+    // The period index is the only symbol that is not in the equation.
+    const trailingTraits = [hasPlusMinus, indices.includes(-1), containsFraction(magnitude)];
+    return [...trailingTraits.map(Number), getSummandSize(summand), ...indices];
+  });
+  const positive = sorted.filter(summand => !summand.isNegative && !summand.hasPlusMinus);
+  const leading = positive.filter(
+    summand => getSummandSize(summand) === getSummandSize(positive[0]),
+  );
+  return [...leading, ...sorted.filter(summand => !leading.includes(summand))];
 }

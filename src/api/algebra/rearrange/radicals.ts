@@ -24,7 +24,7 @@ function isNonNegative(factor: Factor, context: LayoutContext): boolean {
     );
   }
   const { expression } = base;
-  if (expression.type === 'symbol') return context.nonNegativeSymbols.includes(expression.name);
+  if (expression.type === 'symbol') return !context.negativeSymbols.includes(expression.name);
   return expression.type === 'number' || expression.type === 'constant';
 }
 
@@ -37,14 +37,20 @@ function findIntegerRootFactor(value: number, index: number): number {
 
 /** The greatest term whose power `index` divides `radicand` and whose sign is known. */
 function findExtractableRoot(radicand: Term, index: number, context: LayoutContext): Term {
-  const factors = radicand.factors
-    .filter(factor => factor.exponent % index === 0)
-    .map(({ base, exponent }) => ({ base, exponent: exponent / index }))
-    .filter(
-      factor => index % 2 !== 0 || factor.exponent % 2 === 0 || isNonNegative(factor, context),
-    );
+  const factors: Factor[] = [];
+  let sign = 1;
+  for (const { base, exponent } of radicand.factors) {
+    const factor = { base, exponent: exponent / index };
+    if (!Number.isInteger(factor.exponent)) continue;
+    if (index % 2 !== 0 || factor.exponent % 2 === 0 || isNonNegative(factor, context)) {
+      factors.push(factor);
+    } else if (context.negativeSymbols.includes(base.key)) {
+      factors.push(factor);
+      sign = -sign;
+    }
+  }
   return createTerm(
-    findIntegerRootFactor(radicand.numerator, index),
+    sign * findIntegerRootFactor(radicand.numerator, index),
     findIntegerRootFactor(radicand.denominator, index),
     factors,
   );

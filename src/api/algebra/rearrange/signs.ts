@@ -1,6 +1,14 @@
+/** Chooses between a − b and b − a in each factor of a product. */
 import { evaluateExpression, PLUS_MINUS_SYMBOL } from '../../expression';
 import { writeTerm } from '../terms/convertTerm';
-import { createAtom, createTerm, type Factor, negateTerm, type Term } from '../terms/term';
+import {
+  createAtom,
+  createTerm,
+  type Factor,
+  negateTerm,
+  type Sum,
+  type Term,
+} from '../terms/term';
 import { createBinary, createCall, hasOperator } from '../tree';
 import type { LayoutContext } from './types';
 
@@ -9,12 +17,33 @@ export function isPlusMinus({ base }: Factor): boolean {
   return base.expression.name === PLUS_MINUS_SYMBOL;
 }
 
+function negateSum(sum: Sum): Sum {
+  return { ...sum, terms: sum.terms.map(negateTerm), isNegated: !sum.isNegated };
+}
+
+/** A sum such as n − 1 or 1 − cos θ is always written in the order that makes it positive. */
+function hasFixedOrder({ terms }: Sum): boolean {
+  return (
+    terms.some(({ factors }) => factors.length === 0) &&
+    !terms.some(({ factors }) => factors.some(isPlusMinus))
+  );
+}
+
+/** The sign with which each term of `sum` is written, or 0 if it can be written with either. */
+function listWrittenSigns(sum: Sum, context: LayoutContext): number[] {
+  return sum.terms.map(term => {
+    const { numerator, factors } = orientSums(term, context);
+    const isFree = factors.some(factor => isPlusMinus(factor) || findOpposite(factor, context));
+    return isFree ? 0 : Math.sign(numerator);
+  });
+}
+
 /** The negative of `factor`, if it can be written without a leading minus: b − a, or ln(b/a). */
-function findOppositeFactor(factor: Factor): Factor | undefined {
-  const { base, exponent } = factor;
+function findOpposite({ base, exponent }: Factor, context: LayoutContext): Factor | undefined {
   if (exponent % 2 === 0 || base.kind === 'radical') return undefined;
   if (base.kind === 'sum') {
-    return base.terms.every(term => getWrittenSign(term) > 0) ? undefined : negateSum(factor);
+    const isFixed = hasFixedOrder(base) || listWrittenSigns(base, context).every(sign => sign > 0);
+    return isFixed ? undefined : { base: negateSum(base), exponent };
   }
   const { expression } = base;
   if (expression.type !== 'call' || expression.name !== 'ln') return undefined;
@@ -23,44 +52,38 @@ function findOppositeFactor(factor: Factor): Factor | undefined {
   return { ...createAtom(createCall('ln', createBinary(right, '/', left))).factors[0], exponent };
 }
 
-/** 0 for a term that can be written with either sign. */
-function getWrittenSign({ numerator, factors }: Term): number {
-  const isFree = factors.some(factor => isPlusMinus(factor) || findOppositeFactor(factor));
-  return isFree ? 0 : Math.sign(numerator);
-}
-
-function negateSum(factor: Factor): Factor {
-  const { base } = factor;
-  if (base.kind !== 'sum') return factor;
-  const terms = base.terms.map(negateTerm);
-  return { ...factor, base: { ...base, terms, isNegated: !base.isNegated } };
-}
-
-function shouldNegateSum({ base, exponent }: Factor, { typicalValues }: LayoutContext): boolean {
-  if (base.kind !== 'sum') return false;
-  const signs = base.terms.map(getWrittenSign);
-  if (exponent === -1 && signs.some(sign => sign <= 0)) {
-    const sum = writeTerm(createTerm(1, 1, [{ base, exponent: 1 }]));
-    return evaluateExpression(sum, { ...typicalValues, [PLUS_MINUS_SYMBOL]: 1 }) < 0;
-  }
+function shouldNegateSum(sum: Sum, exponent: number, context: LayoutContext): boolean {
+  const signs = listWrittenSigns(sum, context);
   const balance = signs.reduce((total, sign) => total + sign);
-  return balance === 0 ? base.isNegated : balance < 0;
+  if (Math.abs(balance) < signs.length && (exponent === -1 || hasFixedOrder(sum))) {
+    const expression = writeTerm(createTerm(1, 1, [{ base: sum, exponent: 1 }]));
+    return evaluateExpression(expression, context.typicalValues) < 0;
+  }
+  return balance === 0 ? sum.isNegated : balance < 0;
 }
 
-/** Chooses between a − b and b − a in each factor, so that few minus signs remain. */
-export function distributeSigns(term: Term, context: LayoutContext): Term {
+function orientSums(term: Term, context: LayoutContext): Term {
   let { numerator } = term;
-  const factors = term.factors.map(factor => {
-    if (!shouldNegateSum(factor, context)) return factor;
-    numerator *= (-1) ** factor.exponent;
-    return negateSum(factor);
+  const factors = term.factors.map(({ base, exponent }): Factor => {
+    if (base.kind !== 'sum' || !shouldNegateSum(base, exponent, context)) return { base, exponent };
+    numerator *= (-1) ** exponent;
+    return { base: negateSum(base), exponent };
   });
-  if (numerator > 0) return { ...term, numerator, factors };
+  return { ...term, numerator, factors };
+}
 
-  const candidates = factors.filter(findOppositeFactor);
-  const absorbingFactor = candidates.find(factor => factor.exponent > 0) ?? candidates[0];
-  const opposite = absorbingFactor && findOppositeFactor(absorbingFactor);
-  if (!opposite) return { ...term, numerator, factors };
-  const absorbed = factors.map(factor => (factor === absorbingFactor ? opposite : factor));
-  return { ...term, numerator: -numerator, factors: absorbed };
+/** Orients the sums of `term` and moves a minus sign into a factor that can absorb it. */
+export function distributeSigns(term: Term, context: LayoutContext): Term {
+  const oriented = orientSums(term, context);
+  if (oriented.numerator > 0) return oriented;
+  const numeratorFirst = [...oriented.factors].sort(
+    (left, right) => right.exponent - left.exponent,
+  );
+  for (const factor of numeratorFirst) {
+    const opposite = findOpposite(factor, context);
+    if (!opposite) continue;
+    const factors = oriented.factors.map(other => (other === factor ? opposite : other));
+    return { ...negateTerm(oriented), factors };
+  }
+  return oriented;
 }

@@ -3,13 +3,17 @@ import type { Equation, SymbolValues } from '../../expression';
 /** What is known about an equation beyond its text. It decides between equivalent forms. */
 export interface DisplayHints {
   equation: Equation;
-  /** The symbols that can be taken out of a square root. */
-  nonNegativeSymbols: readonly string[];
-  /** A denominator is written so that it is positive at these values. */
+  /** A difference in a denominator is written so that it is positive at these values. */
   typicalValues: SymbolValues;
 }
 
-export interface LayoutContext extends DisplayHints {
-  /** The order of the symbols within a product. */
+export interface LayoutContext extends Pick<DisplayHints, 'typicalValues'> {
+  /** The symbols whose current value is negative, for which √(x²) is −x. */
+  negativeSymbols: readonly string[];
+  /** The symbols of `equation` in order of appearance. */
   symbolOrder: readonly string[];
+  /** The symbols of each product of `equation`. */
+  writtenProducts: readonly string[][];
+  /** Every subexpression of `equation`, serialised. */
+  writtenKeys: ReadonlySet<string>;
 }

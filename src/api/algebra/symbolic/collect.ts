@@ -99,6 +99,17 @@ function groupByDegree(term: Term): Map<number, Term[]> | undefined {
   return summandsByDegree;
 }
 
+/** The discriminant is q²d. Cancelling its terms symbolically keeps close roots apart. */
+function createQuadraticOperands(a: Term, b: Term, c: Term): Step['operands'] {
+  const discriminant = addTerms([raiseTerm(b, 2), [createTerm(-4), a, c].reduce(multiplyTerms)]);
+  const squaredFactors = discriminant.factors
+    .filter(factor => factor.exponent >= 2)
+    .map(({ base, exponent }) => ({ base, exponent: Math.floor(exponent / 2) }));
+  const q = createTerm(1, 1, squaredFactors);
+  const d = multiplyTerms(discriminant, raiseTerm(q, -2));
+  return { a: writeTerm(a), b: writeTerm(b), c: writeTerm(c), d: writeTerm(d), q: writeTerm(q) };
+}
+
 function collectPolynomial(form: KernelForm, target: Expression): Step[] | undefined {
   const sidePower = form.term.factors.some(isKernelSquareRoot) ? 2 : 1;
   const [left, right] = [form.term, readTerm(target)].map(side => raiseTerm(side, sidePower));
@@ -114,14 +125,12 @@ function collectPolynomial(form: KernelForm, target: Expression): Step[] | undef
   const [c, b, a] = [0, 1, 2].map(degree =>
     addTerms(summandsByDegree.get(minDegree + degree * power) ?? []),
   );
-  // Cancelling the terms of the discriminant symbolically keeps close roots apart.
-  const discriminant = addTerms([raiseTerm(b, 2), [createTerm(-4), a, c].reduce(multiplyTerms)]);
   const powerSteps = power > 1 ? [createPowerStep(form.kernel, createNumber(power))] : [];
   const polynomialStep: Step = {
     kind: 'polynomial',
     expression: form.expression,
     inner: powerSteps[0]?.expression ?? form.kernel,
-    operands: { a: writeTerm(a), b: writeTerm(b), c: writeTerm(c), d: writeTerm(discriminant) },
+    operands: createQuadraticOperands(a, b, c),
     hasZeroRoot: minDegree > 0,
   };
   return [polynomialStep, ...powerSteps];

@@ -67,7 +67,7 @@ export function explainInversionFailure(
   limit: number | undefined,
 ): Contradiction[] {
   if (step.kind === 'polynomial') {
-    const discriminant = templateScope('d').value;
+    const discriminant = templateScope('q').value ** 2 * templateScope('d').value;
     const left = fillTemplate('b^2 - 4*a*c', ['a', 'b', 'c'], templateScope);
     return discriminant < 0 ? [createContradiction(left, discriminant, 0)] : [];
   }

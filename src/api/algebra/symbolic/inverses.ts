@@ -80,17 +80,19 @@ function invertExponent(context: InversionContext): Inversion {
   return target.value > 0 ? [{ template: 'ln(t)/ln(a)' }] : { status: 'no-solution', limit: 0 };
 }
 
-/** Solves a·x² + b·x + c = 0, whose discriminant is d. */
+/** Solves a·x² + b·x + c = 0, whose discriminant is q²d. */
 function solveQuadratic({ templateScope }: InversionContext): Inversion {
   const [a, b, c] = ['a', 'b', 'c'].map(name => templateScope(name).value);
   if (a === 0 && b !== 0) return [{ template: '-c/b' }];
   if (a === 0) return { status: c === 0 ? 'indeterminate' : 'undefined' };
-  const discriminant = templateScope('d').value;
-  if (discriminant < 0) return { status: 'no-solution' };
+  const [d, q] = ['d', 'q'].map(name => templateScope(name).value);
+  if (q === 0) return [{ template: '-b/(2*a)' }];
+  if (d < 0) return { status: 'no-solution' };
   return [1, -1].map(sign => ({
-    template: '(-b + s*sqrt(d))/(2*a)',
-    // The numerator cancels when s has the sign of b; the product of the roots avoids that.
-    stableTemplate: sign * b > 0 && discriminant > 0 ? '2*c/(-b - s*sqrt(d))' : undefined,
+    template: '(-b + s*q*sqrt(d))/(2*a)',
+    // The numerator cancels when s·q has the sign of b; the product of the roots avoids that.
+    stableTemplate:
+      sign * Math.sign(q) === Math.sign(b) && d > 0 ? '2*c/(-b - s*q*sqrt(d))' : undefined,
     sign,
   }));
 }

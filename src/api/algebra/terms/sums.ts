@@ -79,6 +79,14 @@ function countLeaves(terms: readonly Term[]): number {
   return count;
 }
 
+/** The number of leaves that remain when the common factor of `terms` is written once. */
+function countFactoredLeaves(terms: readonly Term[]): number {
+  const commonFactors = (terms[0]?.factors ?? []).filter(({ base }) =>
+    terms.every(term => getExponent(term, base.key) > 0),
+  );
+  return countLeaves(terms) - commonFactors.length * (terms.length - 1);
+}
+
 function createSum(writtenTerms: readonly Term[]): Term {
   const sortedTerms = writtenTerms
     .map(term => ({ coefficient: term.numerator, key: serializeFactors(term) }))
@@ -111,7 +119,7 @@ export function addTerms(operands: readonly Term[]): Term {
   const cofactors = terms.flatMap(term => listSummands(divideTerms(term, commonFactor)));
   const expandedCofactors = combineLikeTerms(cofactors.flatMap(term => expandTerm(term)));
   const shorterCofactors = [combineLikeTerms(cofactors), expandedCofactors].find(
-    candidate => countLeaves(candidate) < countLeaves(cofactors),
+    candidate => countFactoredLeaves(candidate) < countLeaves(cofactors),
   );
   const sum = shorterCofactors ? addTerms(shorterCofactors) : createSum(cofactors);
   return multiplyTerms(commonFactor, sum);

@@ -122,7 +122,7 @@ export function filterFactors(term: Term, predicate: (factor: Factor) => boolean
   return { ...term, factors: term.factors.filter(predicate) };
 }
 
-/** True if the numerator of `term` is 1. */
+/** True if the numerator of `term` is 1 or −1. */
 export function isReciprocal({ numerator, factors }: Term): boolean {
-  return numerator === 1 && factors.every(factor => factor.exponent < 0);
+  return Math.abs(numerator) === 1 && factors.every(factor => factor.exponent < 0);
 }

@@ -1,0 +1,69 @@
+import { type Expression, listSymbols, PLUS_MINUS_SYMBOL, printText } from '../../expression';
+import type { Plan } from '../symbolic/plan';
+import { getTemplate } from '../symbolic/templates';
+import { type Branch, TARGET_SYMBOL } from '../symbolic/types';
+import {
+  createNegation,
+  createNumber,
+  createResidual,
+  createSymbol,
+  listNodes,
+  replaceSymbols,
+  serializeExpression,
+} from '../tree';
+import { listWrittenProducts } from './order';
+import { simplifyWithIdentities } from './trigonometry';
+import type { DisplayHints, LayoutContext } from './types';
+
+const PERIOD_INDEX_SYMBOLS = ['k', 'j', 'k_int'];
+
+/** A path through a plan, in which a branch without `sign` or `periodIndex` keeps its symbol. */
+export type Pattern = readonly Branch[];
+
+export function choosePeriodIndexSymbol({ equation }: DisplayHints): string {
+  const usedSymbols = listSymbols(createResidual(equation));
+  return PERIOD_INDEX_SYMBOLS.filter(symbol => !usedSymbols.includes(symbol))[0];
+}
+
+function composeInverses(
+  { target, steps }: Plan,
+  pattern: Pattern,
+  symbols: { sign: Expression; periodIndex: Expression },
+): Expression {
+  return pattern.reduce((stepTarget, { template, sign, periodIndex }, index) => {
+    const replacements = new Map([
+      ['t', stepTarget],
+      ['s', sign === undefined ? symbols.sign : createNumber(sign)],
+      ['k', periodIndex === undefined ? symbols.periodIndex : createNumber(periodIndex)],
+    ]);
+    for (const [name, operand] of Object.entries(steps[index].operands)) {
+      replacements.set(name, replaceSymbols(operand, new Map([[TARGET_SYMBOL, stepTarget]])));
+    }
+    return replaceSymbols(getTemplate(template), replacements);
+  }, target);
+}
+
+/** The simplified expression for the unknown along `pattern`. */
+export function rearrangePattern(
+  plan: Plan,
+  hints: DisplayHints,
+  { pattern, negativeSymbols }: { pattern: Pattern; negativeSymbols: string[] },
+): Expression {
+  const periodIndexSymbol = choosePeriodIndexSymbol(hints);
+  const residual = createResidual(hints.equation);
+  const context: LayoutContext = {
+    negativeSymbols,
+    typicalValues: { ...hints.typicalValues, [periodIndexSymbol]: 1, [PLUS_MINUS_SYMBOL]: 1 },
+    symbolOrder: listSymbols(residual),
+    writtenProducts: listWrittenProducts(hints.equation),
+    writtenKeys: new Set(listNodes(residual).map(serializeExpression)),
+  };
+  const periodIndex = createSymbol(periodIndexSymbol);
+  const simplifyWithSign = (sign: Expression): Expression =>
+    simplifyWithIdentities(composeInverses(plan, pattern, { sign, periodIndex }), context);
+
+  const plusMinus = createSymbol(PLUS_MINUS_SYMBOL);
+  const expression = simplifyWithSign(plusMinus);
+  const startsWithMinusPlus = /^[^±]*∓/.test(printText(expression));
+  return startsWithMinusPlus ? simplifyWithSign(createNegation(plusMinus)) : expression;
+}
