@@ -1,6 +1,9 @@
-// Writes generated/: the tree-shaken mathjs parser. npm runs this script as `prepare`.
+// Writes generated/: the tree-shaken mathjs parser, the WebView pages and the formula image index.
+// npm runs this script as `prepare`.
 import { buildSync } from 'esbuild';
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
+import { bundlePage } from './bundlePage';
+import { getImagePath, readManifest } from './formulaImageManifest';
 
 const OUTPUT_DIRECTORY = 'generated';
 
@@ -23,5 +26,35 @@ function buildParser(): void {
   );
 }
 
+/** Each directory of webview/ is a page: webview/math becomes mathPage.json. */
+async function buildPages(): Promise<void> {
+  const directories = readdirSync('webview', { withFileTypes: true }).filter(entry =>
+    entry.isDirectory(),
+  );
+  for (const { name } of directories) {
+    const html = await bundlePage(`webview/${name}`);
+    writeFileSync(`${OUTPUT_DIRECTORY}/${name}Page.json`, JSON.stringify({ html }));
+  }
+}
+
+/** A bundler includes only the images that a static import names. */
+function buildFormulaImageIndex(): void {
+  const entries = Object.entries(readManifest());
+  const lines = [
+    `import type { ImageSourcePropType } from 'react-native';`,
+    ...entries.map(([id], index) => `import image${index} from '../${getImagePath(id)}';`),
+    'interface FormulaImage { source: ImageSourcePropType; widthEm: number; heightEm: number }',
+    'export const formulaImages: Record<string, FormulaImage> = {',
+    ...entries.map(
+      ([id, { widthEm, heightEm }], index) =>
+        `  '${id}': { source: image${index}, widthEm: ${widthEm}, heightEm: ${heightEm} },`,
+    ),
+    '};',
+  ];
+  writeFileSync(`${OUTPUT_DIRECTORY}/formulaImages.ts`, lines.join('\n'));
+}
+
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 buildParser();
+buildFormulaImageIndex();
+void buildPages();

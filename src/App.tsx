@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { Services } from './api/device';
+import { ErrorBoundary } from './components/layout/ErrorBoundary';
+import { OverlayProvider } from './components/providers/OverlayProvider';
+import { RecentResultsProvider } from './components/providers/RecentResultsProvider';
+import { ServicesContext } from './components/providers/services';
+import { StoreProvider } from './components/providers/StoreProvider';
+import { ToastProvider } from './components/providers/ToastProvider';
+import { ThemeProvider } from './components/theme/ThemeProvider';
+import { RootNavigator } from './screens/RootNavigator';
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          <StoreProvider>
+            <ThemeProvider>
+              <ToastProvider>
+                <RecentResultsProvider>
+                  <ErrorBoundary>
+                    <OverlayProvider>
+                      <RootNavigator />
+                    </OverlayProvider>
+                  </ErrorBoundary>
+                </RecentResultsProvider>
+              </ToastProvider>
+            </ThemeProvider>
+          </StoreProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

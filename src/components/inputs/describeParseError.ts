@@ -1,0 +1,52 @@
+import { MAX_EXPRESSION_LENGTH, MAX_NESTING_DEPTH, type ParseError } from '../../api/expression';
+
+const MAX_QUOTED_LENGTH = 20;
+
+function quoteText(text: string): string {
+  return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
+}
+
+/** Says what is wrong in the user's words, without the position. */
+export function describeParseError(error: ParseError): string {
+  const quoted = quoteText(error.text);
+  switch (error.reason) {
+    case 'empty':
+      return 'Enter an expression';
+    case 'too-long':
+      return `Use ${MAX_EXPRESSION_LENGTH} characters or fewer`;
+    case 'too-deep':
+      return `This is nested more than ${MAX_NESTING_DEPTH} levels deep`;
+    case 'unexpected-character':
+      return `${quoted} can’t be used here`;
+    case 'unknown-word':
+      return `${quoted} isn’t a known name. Write functions as sin(x) and products as a×b`;
+    case 'unknown-symbol':
+      return `${quoted} has no value. The only variable here is x`;
+    case 'malformed-number':
+      return `${quoted} isn’t a number`;
+    case 'overflow':
+      return 'This value is too large';
+    case 'underflow':
+      return 'This value is too close to zero';
+    case 'missing-operand':
+      return error.text === '' ? 'A value is missing' : `A value is missing before ${quoted}`;
+    case 'missing-operator':
+      return `An operator is missing before ${quoted}`;
+    case 'unclosed-bracket':
+      return 'A closing bracket is missing';
+    case 'unmatched-bracket':
+      return 'This bracket was never opened';
+    case 'unexpected-comma':
+      return 'A comma can only mark decimals, or separate the two values of pow';
+    case 'unexpected-equals':
+      return 'An equals sign can’t go here';
+    case 'pow-arguments':
+      return 'pow needs two values, as in pow(x, 2)';
+    case 'ambiguous-argument':
+      return `Add brackets to show what ${quoted} applies to`;
+    case 'ambiguous-function-power':
+      return `A negative power of ${quoted} could mean two things. Write 1/${error.text}(…) for the reciprocal`;
+    case 'ambiguous-number':
+      return `${quoted} has two readings. Write ${error.replacements[0]} for the decimal, or ${error.replacements[1]} for the whole number`;
+  }
+}

@@ -1,0 +1,55 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { useTheme, type Theme } from '../components/theme/theme';
+import { CalculatorScreen } from './calculator/CalculatorScreen';
+import { ConstantsScreen } from './constants/ConstantsScreen';
+import { FormulaDetailScreen } from './formulas/FormulaDetailScreen';
+import { FormulasScreen } from './formulas/FormulasScreen';
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.onSurface,
+      border: colors.outlineVariant,
+      notification: colors.error,
+    },
+  };
+}
+
+export function RootNavigator(): ReactElement {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const animation = theme.isReducedMotion ? 'none' : 'default';
+
+  // With Metro's inline requires, `getComponent` loads a screen's modules when it first opens.
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onStateChange={() => Keyboard.dismiss()}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Formulas" getComponent={() => FormulasScreen} />
+        <Stack.Screen name="FormulaDetail" getComponent={() => FormulaDetailScreen} />
+        <Stack.Screen name="Calculator" getComponent={() => CalculatorScreen} />
+        <Stack.Screen name="Constants" getComponent={() => ConstantsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

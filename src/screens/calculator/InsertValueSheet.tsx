@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { getUnit, type FormulaVariable, type Quantity } from '../../api/catalog';
+import { formatQuantity } from '../../api/units';
+import { FilterSheet } from '../../components/inputs/FilterSheet';
+import { EmptyState } from '../../components/layout/EmptyState';
+import { ListRow } from '../../components/layout/ListRow';
+import { useRecentResults } from '../../components/providers/RecentResultsProvider';
+import { useUserData } from '../../components/providers/StoreProvider';
+import { useNumberFormat } from '../../components/providers/useNumberFormat';
+import { getInlineMeaning } from './inlineMeaning';
+import { listInsertableValues } from './insertableValues';
+
+interface InsertValueSheetProps {
+  variable: FormulaVariable;
+  onInsert: (quantity: Quantity) => void;
+  onDismiss: () => void;
+}
+
+export function InsertValueSheet({
+  variable,
+  onInsert,
+  onDismiss,
+}: InsertValueSheetProps): ReactElement {
+  const format = useNumberFormat();
+  const { listResults } = useRecentResults();
+  const calculations = useUserData(userData => userData.calculations);
+  return (
+    <FilterSheet
+      title={`Insert the ${getInlineMeaning(variable)}`}
+      sections={listInsertableValues(
+        getUnit(variable.siUnit).category,
+        listResults(),
+        calculations,
+      )}
+      getKey={item => item.key}
+      getFilterText={item => item.title}
+      renderItem={item => (
+        <ListRow
+          title={item.title}
+          titleVariant="body"
+          value={formatQuantity(item, format)}
+          valueColor="onSurfaceVariant"
+          onPress={() => {
+            onDismiss();
+            onInsert(item);
+          }}
+        />
+      )}
+      emptyState={
+        <EmptyState
+          picture="playlist-plus"
+          title="Nothing to insert yet"
+          message="Once you calculate or save a value of this kind, it appears here."
+          action={{ label: 'Type it instead', variant: 'tonal', onPress: onDismiss }}
+        />
+      }
+      onDismiss={onDismiss}
+    />
+  );
+}

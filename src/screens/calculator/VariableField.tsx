@@ -1,0 +1,84 @@
+import { memo, useState, type ReactElement } from 'react';
+import type { FormulaVariable } from '../../api/catalog';
+import { formatSymbol } from '../../api/expression';
+import { IconButton } from '../../components/controls/IconButton';
+import { UnitButton } from '../../components/controls/UnitButton';
+import { useForm } from '../../components/inputs/formContext';
+import { NumberField } from '../../components/inputs/NumberField';
+import { UnitSheet } from '../../components/inputs/UnitSheet';
+import {
+  changeText,
+  changeUnit,
+  hasUnitPicker,
+  insertQuantity,
+  type CalculatorForm,
+  type FieldState,
+} from './calculatorForm';
+import { getInlineMeaning } from './inlineMeaning';
+import { InsertValueSheet } from './InsertValueSheet';
+
+interface VariableFieldProps {
+  variable: FormulaVariable;
+  field: FieldState;
+  error: string | undefined;
+  updateForm: (update: (form: CalculatorForm) => CalculatorForm) => void;
+}
+
+export const VariableField = memo(function VariableField({
+  variable,
+  field,
+  error,
+  updateForm,
+}: VariableFieldProps): ReactElement {
+  const { symbol } = variable;
+  const isActive = useForm().activeFieldId === symbol;
+  const [openSheet, setOpenSheet] = useState<'unit' | 'insert'>();
+  const meaning = getInlineMeaning(variable);
+  const unitLabel = `Unit for ${meaning}`;
+
+  const accessory = (
+    <>
+      {isActive && (
+        <IconButton
+          icon="playlist-plus"
+          color="primary"
+          label={`Insert a value for ${meaning}`}
+          onPress={() => setOpenSheet('insert')}
+        />
+      )}
+      {hasUnitPicker(variable) && (
+        <UnitButton unitId={field.unitId} label={unitLabel} onPress={() => setOpenSheet('unit')} />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <NumberField
+        fieldId={symbol}
+        label={variable.meaning}
+        symbol={formatSymbol(symbol)}
+        text={field.text}
+        error={error}
+        accessory={accessory}
+        onChangeText={text => updateForm(form => changeText(form, symbol, text))}
+      />
+      {openSheet === 'unit' && (
+        <UnitSheet
+          title={unitLabel}
+          unitIds={variable.allowedUnits}
+          selectedUnitId={field.unitId}
+          onSelect={unitId => updateForm(form => changeUnit(form, symbol, unitId))}
+          onDismiss={() => setOpenSheet(undefined)}
+        />
+      )}
+      {openSheet === 'insert' && (
+        <InsertValueSheet
+          variable={variable}
+          onInsert={quantity => updateForm(form => insertQuantity(form, symbol, quantity))}
+          onDismiss={() => setOpenSheet(undefined)}
+        />
+      )}
+    </>
+  );
+});

@@ -1,0 +1,77 @@
+import type {
+  BoundViolation,
+  FormulaResult,
+  InputError,
+  SolvedFormula,
+} from '../../api/calculator';
+import type { FormulaVariable } from '../../api/catalog';
+import type { NumberFormat } from '../../api/numbers';
+import { formatQuantity } from '../../api/units';
+import type { CalculatorForm } from './calculatorForm';
+import type { Evaluation } from './evaluateForm';
+import { getInlineMeaning } from './inlineMeaning';
+
+/** "less than 0 kg" */
+export function describeViolation({ reason, bound }: BoundViolation, format: NumberFormat): string {
+  // A bound keeps its digits at a low setting, or −273.2 °C would be "less than −273 °C".
+  const boundText = formatQuantity(bound, { ...format, sigFigs: 9 });
+  return `${reason === 'below-min' ? 'less' : 'more'} than ${boundText}`;
+}
+
+export function describeInputError(
+  variable: FormulaVariable,
+  error: InputError | undefined,
+  format: NumberFormat,
+): string | undefined {
+  switch (error?.reason) {
+    case 'below-min':
+    case 'above-max':
+      return `${variable.meaning} can’t be ${describeViolation(error, format)}`;
+    case 'overflow':
+      return 'This number is out of range in this unit';
+    default:
+      return undefined;
+  }
+}
+
+/** Says what to enter, or why there is no result. */
+export function describeMissingResult(
+  form: CalculatorForm,
+  { result, blockingVariable }: Evaluation,
+): string | undefined {
+  if (blockingVariable) {
+    const verb = form.fields[blockingVariable.symbol].text.trim() === '' ? 'Enter' : 'Check';
+    return `${verb} the ${getInlineMeaning(blockingVariable)} to see a result`;
+  }
+  switch (result.status) {
+    case 'undefined':
+      return 'The result is undefined for these values';
+    case 'indeterminate':
+      return 'Any value fits these inputs';
+    case 'no-solution':
+      return `No ${result.rejectedRoots.length > 0 ? 'physical' : 'real'} solution for these values`;
+    default:
+      return undefined;
+  }
+}
+
+function listRemarks(result: SolvedFormula, unitId: string, format: NumberFormat): string[] {
+  const remarks: string[] = [];
+  if (result.period !== null)
+    remarks.push(`Repeats every ${formatQuantity({ value: result.period, unitId }, format)}`);
+  if (result.isTruncated)
+    remarks.push(`There are more solutions; these are the ${result.roots.length} nearest zero`);
+  if (result.hasNonIntegerRoot) remarks.push('Normally a whole number');
+  return remarks;
+}
+
+export function describeResultNote(
+  { request, result }: Evaluation,
+  format: NumberFormat,
+): string | undefined {
+  if (result.status === 'solved')
+    return listRemarks(result, request.resultUnitId, format).join('. ') || undefined;
+  if (result.status !== 'no-solution' || result.rejectedRoots.length === 0) return undefined;
+  const violations = new Set(result.rejectedRoots.map(root => describeViolation(root, format)));
+  return `It would be ${[...violations].join(' or ')}`;
+}

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import {
+  findBody,
+  findConstant,
+  findElement,
+  findFormula,
+  findGreekLetter,
+  findUnit,
+  type ItemKind,
+  type ItemReference,
+} from '../../api/catalog';
+import type { DecimalSeparator } from '../../api/expression';
+import { formatConstantValue } from '../../components/catalog/formatConstant';
+import { getSubtopicTitle } from '../../components/catalog/topics';
+import { Badge } from '../../components/layout/Badge';
+import { FormulaImage } from '../../components/math/FormulaImage';
+
+export interface ItemSummary {
+  title: string;
+  caption: string;
+  picture: ReactElement;
+}
+
+const SUMMARIZERS: Record<
+  ItemKind,
+  (id: string, separator: DecimalSeparator) => ItemSummary | undefined
+> = {
+  formula: id => {
+    const formula = findFormula(id);
+    return (
+      formula && {
+        title: formula.name,
+        caption: getSubtopicTitle(formula),
+        picture: <FormulaImage formulaId={id} maxHeight={40} />,
+      }
+    );
+  },
+  constant: (id, separator) => {
+    const constant = findConstant(id);
+    return (
+      constant && {
+        title: constant.name,
+        caption: formatConstantValue(constant, separator),
+        picture: <Badge accent="amber" symbol={constant.symbol} />,
+      }
+    );
+  },
+  element: id => {
+    const element = findElement(id);
+    return (
+      element && {
+        title: element.name,
+        caption: `Element ${element.atomicNumber}`,
+        picture: <Badge accent="red" symbol={element.symbol} isUpright />,
+      }
+    );
+  },
+  body: id => {
+    const body = findBody(id);
+    return (
+      body && {
+        title: body.name,
+        caption: body.type,
+        picture: <Badge accent="orange" icon="orbit" />,
+      }
+    );
+  },
+  'greek-letter': id => {
+    const letter = findGreekLetter(id);
+    return (
+      letter && {
+        title: letter.name,
+        caption: `${letter.upper} ${letter.lower} · ${letter.uses[0] ?? 'Greek letter'}`,
+        picture: <Badge accent="cyan" symbol={letter.lower} />,
+      }
+    );
+  },
+  unit: id => {
+    const unit = findUnit(id);
+    return (
+      unit && {
+        title: unit.name,
+        caption: unit.label,
+        picture: <Badge accent="teal" icon="swap-horizontal" />,
+      }
+    );
+  },
+};
+
+/** Returns undefined for a stored reference whose item has left the catalogue. */
+export function summarizeItem(
+  { kind, id }: ItemReference,
+  separator: DecimalSeparator,
+): ItemSummary | undefined {
+  return SUMMARIZERS[kind](id, separator);
+}

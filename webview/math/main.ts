@@ -1,0 +1,79 @@
+import katex from 'katex';
+import type {
+  MathBlock,
+  MathPageData,
+  MathPageEvent,
+} from '../../src/components/math/pageMessages';
+import { connectToApp, postEvent } from '../bridge';
+
+/** A line that is too wide shrinks to this fraction before it wraps at an operator. */
+const MIN_UNWRAPPED_SCALE = 0.8;
+/** An unbreakable part, such as a fraction, shrinks to this size in points and then scrolls. */
+const MIN_FONT_SIZE = 11;
+
+const container = document.body.appendChild(document.createElement('main'));
+
+function createElement(className: string, ...children: (Node | string)[]): HTMLElement {
+  const element = document.createElement('div');
+  element.className = className;
+  element.append(...children);
+  return element;
+}
+
+function typesetLatex(className: string, latex: string): HTMLElement {
+  const element = createElement(className);
+  // Unlike display mode, inline mode can break a line after a relation or an operator.
+  katex.render(`\\displaystyle ${latex}`, element, { output: 'html', strict: false });
+  return element;
+}
+
+function createBlock({ heading, latexLines }: MathBlock, index: number): HTMLElement {
+  const lines = latexLines.map(latex => typesetLatex('line', latex));
+  if (!heading) return createElement('display', ...lines);
+
+  const title = createElement('step-title', heading.text);
+  if (heading.latex) title.append(' ', typesetLatex('step-symbol', heading.latex));
+  const header = createElement(
+    'step-header',
+    createElement('step-number', String(index + 1)),
+    title,
+  );
+  return createElement('step', header, ...lines);
+}
+
+function getFittingScale(line: HTMLElement): number {
+  return line.scrollWidth > line.clientWidth ? (line.clientWidth - 4) / line.scrollWidth : 1;
+}
+
+function fitLine(line: HTMLElement): void {
+  line.style.fontSize = '';
+  line.style.whiteSpace = 'nowrap';
+  const fontSize = parseFloat(getComputedStyle(line).fontSize);
+  let scale = getFittingScale(line);
+  if (scale < MIN_UNWRAPPED_SCALE) {
+    line.style.whiteSpace = 'normal';
+    scale = Math.min(MIN_UNWRAPPED_SCALE, getFittingScale(line));
+  }
+  line.style.fontSize = `${Math.max(MIN_FONT_SIZE, fontSize * scale)}px`;
+  line.classList.toggle('scrollable', getFittingScale(line) < 1);
+}
+
+function updateLayout(): void {
+  container.querySelectorAll<HTMLElement>('.line').forEach(fitLine);
+  const height = Math.ceil(container.getBoundingClientRect().height);
+  postEvent({ type: 'resized', height } satisfies MathPageEvent);
+}
+
+function renderPage({ blocks, mathFontSize, headingFontSize, colors }: MathPageData): void {
+  container.style.setProperty('--mathFontSize', `${mathFontSize}px`);
+  container.style.setProperty('--headingFontSize', `${headingFontSize}px`);
+  for (const [name, color] of Object.entries(colors))
+    container.style.setProperty(`--${name}`, color);
+  container.replaceChildren(...blocks.map(createBlock));
+  updateLayout();
+  // Fonts load on first use and change the widths.
+  void document.fonts.ready.then(updateLayout);
+}
+
+window.addEventListener('resize', updateLayout);
+connectToApp(data => renderPage(data as MathPageData));
