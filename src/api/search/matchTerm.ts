@@ -1,11 +1,12 @@
 import type { SearchResult } from 'minisearch';
-import { type Field, getSearchIndex } from './searchIndex';
+import { findCorrection } from './correctSpelling';
+import { getSearchIndex, markBigram, WORD_FIELDS } from './searchIndex';
 import { getStem } from './terms';
 
 interface DocumentMatch {
   /** About 1 for the whole word in the name; less for other fields and for related words. */
   weight: number;
-  isInName: boolean;
+  fields: readonly string[];
 }
 
 /** How well each document matches one query term. */
@@ -14,27 +15,37 @@ export interface TermMatches {
   documents: ReadonlyMap<number, DocumentMatch>;
   /** The inverse document frequency of the term. */
   rarity: number;
-  /** 1 if the index holds the term or its completion, less after a correction, 0 for no match. */
+}
+
+/** The last or only term of a query may be unfinished. */
+type TermPosition = 'inner' | 'last' | 'only';
+
+interface WordMatches extends TermMatches {
+  typedTerm: string;
+  position: TermPosition;
+  /** `typedTerm` or its correction. */
+  term: string;
+  /** 1 if `typedTerm` has matches, less if only its correction has, and otherwise 0. */
   confidence: number;
 }
 
-const WORD_FIELDS: Field[] = ['name', 'keywords', 'details', 'context'];
 const FIELD_WEIGHTS: Record<string, number> = {
   name: 1,
-  bigrams: 0.8,
-  keywords: 0.65,
-  details: 0.45,
+  bigrams: 0.9,
+  keywords: 0.8,
+  details: 0.7,
   context: 0.25,
 };
 /** The share of its weight that a field adds when the term is in a better field too. */
-const SECONDARY_FIELD_FACTOR = 0.2;
+const SECONDARY_FIELD_FACTOR = 0.1;
 /** Added to a term's frequency, so that one incidental word cannot outweigh the subject. */
 const RARITY_SMOOTHING = 10;
 const RELATED_WORD_SIMILARITY = 0.55;
 const CORRECTION_CONFIDENCE = 0.6;
-const MIN_WORD_LENGTH = 4;
-const MIN_TWO_EDIT_WORD_LENGTH = 7;
-const MAX_NAME_ONLY_PREFIX_LENGTH = 2;
+/** A finished word of this length also matches as a prefix, as in "grav potential". */
+const MIN_ABBREVIATION_LENGTH = 4;
+
+let previousWords: readonly WordMatches[] = [];
 
 function getFieldsWeight(fields: readonly string[]): number {
   let maxWeight = 0;
@@ -46,79 +57,87 @@ function getFieldsWeight(fields: readonly string[]): number {
   return maxWeight + SECONDARY_FIELD_FACTOR * (totalWeight - maxWeight);
 }
 
-/** Weighs each result by its best word. `getSimilarity` rates an indexed word from 0 to 1. */
-function weighResults(
-  results: readonly SearchResult[],
-  getSimilarity: (word: string) => number,
-  confidence = 1,
-): TermMatches {
+/** Weighs each result by its best word, which may be `term` or a word related to it. */
+function weighResults(results: readonly SearchResult[], term: string): TermMatches {
   const documents = new Map<number, DocumentMatch>();
   let frequency = 0;
   results.forEach(({ id, match }) => {
     for (const word in match) {
-      const weight = getSimilarity(word) * getFieldsWeight(match[word]);
+      const similarity = word === term ? 1 : RELATED_WORD_SIMILARITY;
+      const weight = similarity * getFieldsWeight(match[word]);
       const previousWeight = documents.get(id)?.weight ?? 0;
       if (weight <= previousWeight) continue;
-      documents.set(id, { weight, isInName: match[word].includes('name') });
+      documents.set(id, { weight, fields: match[word] });
       frequency += weight - previousWeight;
     }
   });
   return {
     documents,
     rarity: Math.log(1 + getSearchIndex().entries.length / (RARITY_SMOOTHING + frequency)),
-    confidence: documents.size > 0 ? confidence : 0,
   };
 }
 
-function listTranspositions(term: string): string[] {
-  return Array.from(
-    term.slice(1),
-    (letter, index) => term.slice(0, index) + letter + term[index] + term.slice(index + 2),
-  );
-}
-
-/** Matches words one edit from `term`, or two if it is long. Typos rarely hit the first letter. */
-function matchMisspelling(term: string): TermMatches {
-  const { miniSearch } = getSearchIndex();
-  const transpositions = listTranspositions(term);
-  const getSimilarity = (word: string): number =>
-    word[0] === term[0] || transpositions.includes(word) ? 1 : 0;
-  const oneEditResults = miniSearch.search(
-    { queries: [{ queries: [term], fuzzy: 1 }, ...transpositions] },
-    { fields: WORD_FIELDS },
-  );
-  const matches = weighResults(oneEditResults, getSimilarity, CORRECTION_CONFIDENCE);
-  if (matches.confidence > 0 || term.length < MIN_TWO_EDIT_WORD_LENGTH) return matches;
-  const twoEditResults = miniSearch.search(term, { fields: WORD_FIELDS, fuzzy: 2 });
-  return weighResults(twoEditResults, getSimilarity, CORRECTION_CONFIDENCE);
+function searchBigram(term: string): SearchResult[] {
+  return getSearchIndex().miniSearch.search(markBigram(term), { fields: ['bigrams'] });
 }
 
 function searchWholeTerm(term: string): SearchResult[] {
-  return getSearchIndex().miniSearch.search(term, { fields: [...WORD_FIELDS, 'bigrams'] });
-}
-
-function searchWord(term: string, isBeingTyped: boolean): SearchResult[] {
   const { miniSearch } = getSearchIndex();
-  const isPrefix = /^[a-z]/.test(term) && (isBeingTyped || term.length >= MIN_WORD_LENGTH);
-  if (!isPrefix) return searchWholeTerm(term);
-  if (term.length <= MAX_NAME_ONLY_PREFIX_LENGTH) {
-    return searchWholeTerm(term).concat(
-      miniSearch.search(term, { fields: ['name'], prefix: true }),
-    );
+  return miniSearch.search(term, { fields: WORD_FIELDS }).concat(searchBigram(term));
+}
+
+function searchInitial(letter: string): SearchResult[] {
+  const { miniSearch, entries } = getSearchIndex();
+  return miniSearch.search(letter, {
+    fields: ['name'],
+    prefix: true,
+    boostDocument: id => (entries[id].nameTerms[0][0] === letter ? 1 : 0),
+  });
+}
+
+function searchTerm(term: string, position: TermPosition): SearchResult[] {
+  const { miniSearch } = getSearchIndex();
+  const isPrefix = position !== 'inner' || term.length >= MIN_ABBREVIATION_LENGTH;
+  if (!isPrefix || /^\d/.test(term)) return searchWholeTerm(term);
+  // The first letter of a further word says too little to change the results.
+  if (term.length === 1) return position === 'only' ? searchInitial(term) : [];
+  if (term.length === 2) {
+    return miniSearch
+      .search(term, { fields: ['name'], prefix: true })
+      .concat(searchWholeTerm(term));
   }
-  const results = miniSearch.search(getStem(term), { fields: WORD_FIELDS, prefix: true });
-  return results.concat(miniSearch.search(term, { fields: ['bigrams'] }));
+  return miniSearch
+    .search(getStem(term), { fields: WORD_FIELDS, prefix: true })
+    .concat(searchBigram(term));
 }
 
-/** Matches `term`, its completions and words with its stem; failing those, its corrections. */
-export function matchWord(term: string, isBeingTyped: boolean): TermMatches {
-  const results = searchWord(term, isBeingTyped);
-  const isCorrectable = term.length >= MIN_WORD_LENGTH && !/\d/.test(term);
-  if (results.length === 0 && isCorrectable) return matchMisspelling(term);
-  return weighResults(results, word => (word === term ? 1 : RELATED_WORD_SIMILARITY));
+/** Matches `typedTerm`, its completions and words with its stem; failing those, its correction. */
+function matchWord(typedTerm: string, position: TermPosition): WordMatches {
+  const typedResults = searchTerm(typedTerm, position);
+  const correction = typedResults.length === 0 ? findCorrection(typedTerm) : undefined;
+  const term = correction ?? typedTerm;
+  const results = correction ? searchWholeTerm(correction) : typedResults;
+  const confidence = correction ? CORRECTION_CONFIDENCE : Math.min(1, results.length);
+  return { ...weighResults(results, term), typedTerm, position, term, confidence };
 }
 
-/** Matches two joined query terms, as adjacent words or as one compound ("wave length"). */
+function getTermPosition(index: number, termCount: number): TermPosition {
+  if (termCount === 1) return 'only';
+  return index === termCount - 1 ? 'last' : 'inner';
+}
+
+/** Matches each term of a query. A keystroke changes one term, so the others are reused. */
+export function matchWords(terms: readonly string[]): readonly WordMatches[] {
+  previousWords = terms.map((term, index) => {
+    const position = getTermPosition(index, terms.length);
+    const previousWord = previousWords[index];
+    const isUnchanged = previousWord?.typedTerm === term && previousWord.position === position;
+    return isUnchanged ? previousWord : matchWord(term, position);
+  });
+  return previousWords;
+}
+
+/** Matches two joined query terms, as adjacent words or as one word. */
 export function matchBigram(bigram: string): TermMatches {
-  return weighResults(searchWholeTerm(bigram), () => 1);
+  return weighResults(searchWholeTerm(bigram), bigram);
 }

@@ -2,8 +2,11 @@ import type { ItemKind, ItemReference } from '../catalog';
 import { removeWeakHits } from './removeWeakHits';
 import { searchSymbols } from './searchSymbols';
 import { searchWords } from './searchWords';
+import { removeStopWords } from './terms';
 
 const MAX_QUERY_LENGTH = 200;
+/** Too long for a product of symbols, as in "force = mass × acceleration". */
+const LONG_WORD = /[a-z]{5}/i;
 
 /**
  * Returns the records that match `query`, best first: matches of a whole symbol or equation, then
@@ -12,11 +15,10 @@ const MAX_QUERY_LENGTH = 200;
  */
 export function searchCatalog(query: string, { kind }: { kind?: ItemKind } = {}): ItemReference[] {
   const text = query.slice(0, MAX_QUERY_LENGTH);
-  const symbolEntries = searchSymbols(text);
-  const isKnownEquation = text.includes('=') && symbolEntries.length > 0;
-  const wordEntries = isKnownEquation
-    ? []
-    : removeWeakHits(searchWords(text)).map(hit => hit.entry);
+  const hasEqualsSign = text.includes('=');
+  const symbolEntries = searchSymbols(hasEqualsSign ? text : removeStopWords(text));
+  const isEquation = hasEqualsSign && (symbolEntries.length > 0 || !LONG_WORD.test(text));
+  const wordEntries = isEquation ? [] : removeWeakHits(searchWords(text)).map(hit => hit.entry);
   const references = Array.from(
     new Set(symbolEntries.concat(wordEntries)),
     entry => entry.reference,

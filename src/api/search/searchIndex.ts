@@ -6,7 +6,9 @@ import { listTerms } from './terms';
 
 const FIELDS = ['name', 'keywords', 'details', 'context', 'bigrams', 'symbols'] as const;
 
-export type Field = (typeof FIELDS)[number];
+type Field = (typeof FIELDS)[number];
+
+export const WORD_FIELDS: Field[] = ['name', 'keywords', 'details', 'context'];
 
 /** Each field holds its terms, separated by spaces. `id` is that of its `IndexEntry`. */
 type IndexDocument = Record<Field, string> & { id: number };
@@ -17,9 +19,11 @@ export interface IndexEntry {
   id: number;
   reference: ItemReference;
   boost: number;
-  nameTermCount: number;
-  /** The terms of its name and of each keyword, joined by spaces. */
-  phrases: readonly string[];
+  nameTerms: readonly string[];
+  detailCount: number;
+  /** The result of `createPhraseKey` for its name. */
+  nameKey: string;
+  keywordKeys: readonly string[];
 }
 
 interface SearchIndex {
@@ -41,9 +45,19 @@ const pendingItems = generateSearchItems();
 let isReady = false;
 let preparation: Promise<void> | undefined;
 
-/** Joins adjacent terms without a separator, so that "half life" and "halflife" are one term. */
+/** Joins adjacent terms without a separator, so that "half life" also matches "halflife". */
 export function listBigrams(terms: readonly string[]): string[] {
   return terms.slice(1).map((term, index) => terms[index] + term);
+}
+
+/** The marker keeps bigrams out of prefix and fuzzy searches, which would visit each one. */
+export function markBigram(bigram: string): string {
+  return `#bigram:${bigram}`;
+}
+
+/** Ignores word order, so that "mass of the electron" and "electron mass" have one key. */
+export function createPhraseKey(terms: readonly string[]): string {
+  return terms.slice().sort().join(' ');
 }
 
 function joinDistinctTerms(terms: readonly string[]): string {
@@ -51,11 +65,13 @@ function joinDistinctTerms(terms: readonly string[]): string {
 }
 
 function addItem(item: SearchItem): void {
-  const { reference, boost, details = [], context = [], symbols = [], expression } = item;
+  const { reference, boost, details = [], context = [], symbols = [], equations = [] } = item;
   const nameTerms = listTerms(item.name);
   const keywordTerms = item.keywords.map(listTerms);
-  const phraseTerms = [nameTerms, ...keywordTerms];
-  const symbolKeys = expression ? listExpressionKeys(expression) : symbols.flatMap(listLiteralKeys);
+  const symbolKeys = [
+    ...symbols.flatMap(listLiteralKeys),
+    ...equations.flatMap(listExpressionKeys),
+  ];
   const id = searchIndex.entries.length;
   searchIndex.miniSearch.add({
     id,
@@ -63,11 +79,18 @@ function addItem(item: SearchItem): void {
     keywords: joinDistinctTerms(keywordTerms.flat()),
     details: joinDistinctTerms(listTerms(details.join(' '))),
     context: joinDistinctTerms(listTerms(context.join(' '))),
-    bigrams: joinDistinctTerms(phraseTerms.flatMap(listBigrams)),
+    bigrams: joinDistinctTerms([nameTerms, ...keywordTerms].flatMap(listBigrams).map(markBigram)),
     symbols: joinDistinctTerms(symbolKeys),
   });
-  const phrases = phraseTerms.map(terms => terms.join(' '));
-  searchIndex.entries.push({ id, reference, boost, nameTermCount: nameTerms.length, phrases });
+  searchIndex.entries.push({
+    id,
+    reference,
+    boost,
+    nameTerms,
+    detailCount: details.length,
+    nameKey: createPhraseKey(nameTerms),
+    keywordKeys: keywordTerms.map(createPhraseKey),
+  });
 }
 
 function addPendingItems(durationMs: number): void {

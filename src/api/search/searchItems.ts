@@ -25,7 +25,7 @@ export interface SearchItem {
   /** Text that only supports a match in the other fields. */
   context?: readonly string[];
   symbols?: readonly string[];
-  expression?: string;
+  equations?: readonly string[];
   /** Multiplies the score, which orders the records that share a name or a symbol. */
   boost: number;
 }
@@ -36,8 +36,9 @@ const BOOSTS = {
   body: 1.02,
   element: 1.01,
   formula: 1,
-  unit: 0.9,
-  otherConstant: 0.7,
+  baseUnit: 0.8,
+  unit: 0.75,
+  otherConstant: 0.65,
 };
 
 /** Constants that only restate a unit, and so rank below it. */
@@ -46,13 +47,15 @@ const UNIT_CONSTANT_IDS = ['eV', 'r_AU', 'd_ly', 'd_pc'];
 const MAX_SYMBOL_KEYWORD_LENGTH = 2;
 
 function describeFormula(formula: Formula): SearchItem {
+  const equationKeywords = formula.keywords.filter(keyword => keyword.includes('='));
+  const wordKeywords = formula.keywords.filter(keyword => !equationKeywords.includes(keyword));
   return {
     reference: { kind: 'formula', id: formula.id },
     name: formula.name,
-    keywords: [...formula.keywords, getVariable(formula, formula.defaultSolveFor).meaning],
-    details: formula.variables.flatMap(variable => [variable.meaning, variable.symbol]),
+    keywords: [...wordKeywords, getVariable(formula, formula.defaultSolveFor).meaning],
+    details: formula.variables.map(({ meaning, symbol }) => `${meaning} ${symbol}`),
     context: [formula.topic, formula.subtopic, formula.explanation],
-    expression: formula.expression,
+    equations: [formula.expression, ...equationKeywords],
     boost: BOOSTS.formula,
   };
 }
@@ -82,11 +85,16 @@ function describeElement(element: ChemicalElement): SearchItem {
 }
 
 function describeBody({ id, name, type, parentId }: Body): SearchItem {
+  const keywordsByType = {
+    star: 'star',
+    planet: 'planet',
+    dwarf: 'dwarf planet',
+    moon: `moon of ${parentId}`,
+  };
   return {
     reference: { kind: 'body', id },
     name,
-    keywords: [type === 'dwarf' ? 'dwarf planet' : type],
-    details: type === 'moon' && parentId ? [parentId] : [],
+    keywords: [keywordsByType[type]],
     context: ['solar system'],
     boost: BOOSTS.body,
   };
@@ -104,7 +112,7 @@ function describeGreekLetter({ id, name, upper, lower, uses }: GreekLetter): Sea
   };
 }
 
-function describeUnit({ id, name, label, category }: Unit): SearchItem {
+function describeUnit({ id, name, label, category, factorToBase }: Unit): SearchItem {
   const [shortName, ...qualifiers] = name.split(' (');
   return {
     reference: { kind: 'unit', id },
@@ -112,7 +120,7 @@ function describeUnit({ id, name, label, category }: Unit): SearchItem {
     keywords: qualifiers,
     context: ['convert unit', category],
     symbols: [label, id],
-    boost: BOOSTS.unit,
+    boost: factorToBase === 1 ? BOOSTS.baseUnit : BOOSTS.unit,
   };
 }
 

@@ -1,5 +1,5 @@
 import { getSearchIndex, type IndexEntry } from './searchIndex';
-import { listEquationKeys, listLiteralKeys } from './symbolKeys';
+import { listLetterKeys, listLiteralKeys } from './symbolKeys';
 
 function searchKey(key: string, isPrefix: boolean): IndexEntry[] {
   const { miniSearch, entries } = getSearchIndex();
@@ -10,11 +10,15 @@ function searchKey(key: string, isPrefix: boolean): IndexEntry[] {
 }
 
 /**
- * Returns the records whose symbol or equation is the whole of `query`, closest first, then those
- * whose equation starts with it. A record can occur more than once.
+ * Returns the records whose symbol or equation is the whole of `query` or, if there are none, the
+ * formulas with the same letters. The formulas whose equation starts with `query` follow. A record
+ * can occur more than once.
  */
 export function searchSymbols(query: string): IndexEntry[] {
-  const wholeMatches = listEquationKeys(query).flatMap(key => searchKey(key, false));
-  if (!query.includes('=')) return wholeMatches;
-  return wholeMatches.concat(listLiteralKeys(query).flatMap(key => searchKey(key, true)));
+  const literalKeys = listLiteralKeys(query);
+  const wholeMatches = literalKeys.flatMap(key => searchKey(key, false));
+  const prefixMatches = query.includes('=') ? literalKeys.flatMap(key => searchKey(key, true)) : [];
+  const letterMatches = listLetterKeys(query).map(key => searchKey(key, false));
+  const closestMatches = [wholeMatches, ...letterMatches].find(matches => matches.length > 0) ?? [];
+  return closestMatches.concat(prefixMatches);
 }

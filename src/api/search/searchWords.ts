@@ -1,91 +1,121 @@
-import { matchBigram, matchWord, type TermMatches } from './matchTerm';
-import { getSearchIndex, type IndexEntry, listBigrams } from './searchIndex';
+import { joinCompounds } from './correctSpelling';
+import { matchBigram, matchWords, type TermMatches } from './matchTerm';
+import { createPhraseKey, getSearchIndex, type IndexEntry, listBigrams } from './searchIndex';
 import { listQueryTerms } from './terms';
 
 export interface Hit {
   entry: IndexEntry;
   score: number;
-  /** Whether the record matches every query term that the catalogue knows. */
+  /** Whether the record matches every query term that the index knows. */
   isComplete: boolean;
 }
 
+/** The sum of one document's matches. */
+interface MatchTotal {
+  score: number;
+  /** Bit n is set if the document matches query term n. */
+  termMask: number;
+  nameMatchCount: number;
+  detailMatchCount: number;
+}
+
+/** The query terms that a document matches. */
+interface TermSubset {
+  /** Their share of the terms that any document matches. */
+  coverage: number;
+  phraseKey: string;
+}
+
 const MAX_TERM_COUNT = 8;
-/** One known word in three is a question about that word; fewer is nonsense. */
+/** A query with fewer than one known word in three has no results. */
 const MIN_MEAN_CONFIDENCE = 1 / 3;
 const BIGRAM_FACTOR = 0.35;
-const NAME_COVERAGE_FACTOR = 0.6;
+const SPECIFICITY_BONUS = 0.7;
 const EXACT_NAME_FACTOR = 1.6;
-const EXACT_KEYWORD_FACTOR = 1.3;
-
-function getPhraseFactor({ phrases }: IndexEntry, queryPhrase: string): number {
-  if (phrases[0] === queryPhrase) return EXACT_NAME_FACTOR;
-  return phrases.includes(queryPhrase) ? EXACT_KEYWORD_FACTOR : 1;
-}
-
-function countBits(mask: number): number {
-  let bitCount = 0;
-  for (let bits = mask; bits > 0; bits >>= 1) bitCount += bits & 1;
-  return bitCount;
-}
-
-/** Bit n of a mask stands for query term n. */
-interface Tally {
-  score: number;
-  termMask: number;
-  nameTermMask: number;
-}
+const EXACT_PHRASE_FACTOR = 1.4;
 
 function addMatches(
-  tallies: Map<number, Tally>,
+  totals: Map<number, MatchTotal>,
   matches: TermMatches,
   termMask: number,
   factor: number,
 ): void {
-  matches.documents.forEach(({ weight, isInName }, documentId) => {
-    const tally = tallies.get(documentId) ?? { score: 0, termMask: 0, nameTermMask: 0 };
-    tally.score += factor * weight * matches.rarity * matches.confidence;
-    tally.termMask |= termMask;
-    if (isInName) tally.nameTermMask |= termMask;
-    tallies.set(documentId, tally);
+  matches.documents.forEach(({ weight, fields }, documentId) => {
+    const total = totals.get(documentId) ?? {
+      score: 0,
+      termMask: 0,
+      nameMatchCount: 0,
+      detailMatchCount: 0,
+    };
+    total.score += factor * weight * matches.rarity;
+    total.termMask |= termMask;
+    if (fields.includes('name')) total.nameMatchCount += 1;
+    if (fields.includes('details')) total.detailMatchCount += 1;
+    totals.set(documentId, total);
   });
+}
+
+function selectTerms(terms: readonly string[], termMask: number): string[] {
+  return terms.filter((_, index) => termMask & (1 << index));
+}
+
+function getCoverage(matchCount: number, totalCount: number): number {
+  return totalCount === 0 ? 0 : Math.min(1, matchCount / totalCount);
+}
+
+function createHit(entry: IndexEntry, total: MatchTotal, { coverage, phraseKey }: TermSubset): Hit {
+  const isComplete = coverage === 1;
+  const isName = entry.nameKey === phraseKey;
+  let phraseFactor = 1;
+  if (isName && isComplete) phraseFactor = EXACT_NAME_FACTOR;
+  else if (isName || entry.keywordKeys.includes(phraseKey)) phraseFactor = EXACT_PHRASE_FACTOR;
+
+  // Favours the record that has little in its name or its variables beyond what the query says.
+  const nameCoverage = isName ? 1 : getCoverage(total.nameMatchCount, entry.nameTerms.length);
+  const detailCoverage = getCoverage(total.detailMatchCount, entry.detailCount);
+  const specificityFactor = 1 + SPECIFICITY_BONUS * Math.max(nameCoverage, detailCoverage ** 2);
+
+  const score = total.score * coverage * phraseFactor * specificityFactor * entry.boost;
+  return { entry, score, isComplete };
+}
+
+function createHits(totals: ReadonlyMap<number, MatchTotal>, terms: readonly string[]): Hit[] {
+  let knownTermMask = 0;
+  totals.forEach(total => (knownTermMask |= total.termMask));
+
+  function createSubset(termMask: number): TermSubset {
+    const matchedTerms = selectTerms(terms, termMask);
+    const coverage = matchedTerms.length / selectTerms(terms, knownTermMask).length;
+    return { coverage, phraseKey: createPhraseKey(matchedTerms) };
+  }
+
+  const { entries } = getSearchIndex();
+  const subsetsByMask: TermSubset[] = [];
+  const hits: Hit[] = [];
+  totals.forEach((total, documentId) => {
+    subsetsByMask[total.termMask] ??= createSubset(total.termMask);
+    hits.push(createHit(entries[documentId], total, subsetsByMask[total.termMask]));
+  });
+  return hits;
 }
 
 /**
  * Ranks the records that match any word of `query`, best first. Each word scores by its rarity and
- * its best field, and adjacent words score again as a pair. The sum grows with the share of the
- * query that the record matches, and with the share of the record's name that the query matches.
+ * its best field, and adjacent words score again as a pair. The sum is scaled by the share of the
+ * query that the record matches, and raised if the matched words are its whole name or keyword.
  */
 export function searchWords(query: string): Hit[] {
-  const terms = listQueryTerms(query).slice(0, MAX_TERM_COUNT);
-  const wordMatches = terms.map((term, index) => matchWord(term, index === terms.length - 1));
-  const totalConfidence = wordMatches.reduce((sum, matches) => sum + matches.confidence, 0);
-  if (totalConfidence < terms.length * MIN_MEAN_CONFIDENCE) return [];
+  const words = matchWords(joinCompounds(listQueryTerms(query).slice(0, MAX_TERM_COUNT)));
+  const totalConfidence = words.reduce((sum, word) => sum + word.confidence, 0);
+  if (totalConfidence < words.length * MIN_MEAN_CONFIDENCE) return [];
 
-  const tallies = new Map<number, Tally>();
-  wordMatches.forEach((matches, index) => addMatches(tallies, matches, 0b1 << index, 1));
+  const terms = words.map(word => word.term);
+  const totals = new Map<number, MatchTotal>();
+  words.forEach((word, index) => addMatches(totals, word, 0b1 << index, word.confidence));
   listBigrams(terms).forEach((bigram, index) =>
-    addMatches(tallies, matchBigram(bigram), 0b11 << index, BIGRAM_FACTOR),
+    addMatches(totals, matchBigram(bigram), 0b11 << index, BIGRAM_FACTOR),
   );
-
-  const { entries } = getSearchIndex();
-  const knownTermCount = wordMatches.filter(matches => matches.confidence > 0).length;
-  const queryPhrase = terms.join(' ');
-  const hits: Hit[] = [];
-  tallies.forEach((tally, documentId) => {
-    const entry = entries[documentId];
-    const queryCoverage = Math.min(1, countBits(tally.termMask) / knownTermCount);
-    const nameCoverage = Math.min(1, countBits(tally.nameTermMask) / entry.nameTermCount);
-    const factor =
-      queryCoverage *
-      (1 + NAME_COVERAGE_FACTOR * nameCoverage) *
-      getPhraseFactor(entry, queryPhrase);
-    hits.push({
-      entry,
-      score: tally.score * factor * entry.boost,
-      isComplete: queryCoverage === 1,
-    });
-  });
-  return hits.sort(
+  return createHits(totals, terms).sort(
     (first, second) => second.score - first.score || first.entry.id - second.entry.id,
   );
 }

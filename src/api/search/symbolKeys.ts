@@ -2,19 +2,22 @@ import { transliterateText } from './transliterate';
 
 /**
  * A symbol or an equation is indexed whole, under keys that discard more and more of how it was
- * typed. Each key starts with its type, so that only keys of the same type are compared.
+ * typed. Each key starts with its type, so that only keys of the same type are compared and a
+ * word's prefix search never visits one.
  *
- *   exact:F=ma   without spaces, brackets, multiplication signs and markup
- *   lower:f=ma   also without case
- *   letters:afm  its sorted letters, which the rearranged a = F/m shares
- *   right:ma     the letters of its right-hand side
+ *   #exact:F=ma   without spaces, brackets, hyphens, multiplication signs and markup
+ *   #lower:f=ma   also without case
+ *   #letters:afm  its sorted letters, which the rearranged a = F/m shares
+ *   #right:ma     the letters of its right side, then a 2 if it has one: ½mv² and mv²/2 agree
  */
 
 const SUBSCRIPT_OR_DELTA = /Delta_|_[A-Za-z0-9]+/g;
+const INITIAL_VELOCITY = /\bv_0\b/g;
+const DISPLACEMENT = /\b(Delta_)?x\b/g;
 const MIN_RIGHT_SIDE_LETTER_COUNT = 2;
 
 function compactSymbol(text: string): string {
-  return transliterateText(text).replace(/[\s*^_{}()]/g, '');
+  return transliterateText(text).replace(/[\s*^_{}()-]/g, '');
 }
 
 function listLetters(text: string): string[] {
@@ -24,22 +27,30 @@ function listLetters(text: string): string[] {
 /** Returns the keys that keep the order of the characters of `text`, strictest first. */
 export function listLiteralKeys(text: string): string[] {
   const compactText = compactSymbol(text);
-  return compactText ? [`exact:${compactText}`, `lower:${compactText.toLowerCase()}`] : [];
+  return compactText ? [`#exact:${compactText}`, `#lower:${compactText.toLowerCase()}`] : [];
 }
 
-/** Returns the keys of an equation or of its right-hand side alone, strictest first. */
-export function listEquationKeys(text: string): string[] {
+/** Returns the keys that keep only the letters of an equation or its right side, strictest first. */
+export function listLetterKeys(text: string): string[] {
   const compactText = compactSymbol(text);
   const equalsIndex = compactText.indexOf('=');
-  const rightLetters = listLetters(compactText.slice(equalsIndex + 1));
-  const keys = listLiteralKeys(compactText);
-  if (equalsIndex >= 0) keys.push(`letters:${listLetters(compactText).sort().join('')}`);
-  if (rightLetters.length >= MIN_RIGHT_SIDE_LETTER_COUNT)
-    keys.push(`right:${rightLetters.join('')}`);
+  const rightSide = compactText.slice(equalsIndex + 1);
+  const rightLetters = listLetters(rightSide).join('');
+  const keys: string[] = [];
+  if (equalsIndex >= 0) keys.push(`#letters:${listLetters(compactText).sort().join('')}`);
+  if (rightLetters.length >= MIN_RIGHT_SIDE_LETTER_COUNT) {
+    keys.push(`#right:${rightLetters}${rightSide.includes('2') ? '2' : ''}`);
+  }
   return keys;
 }
 
-/** Returns the keys of a formula's `expression`, with and without its subscripts and deltas. */
+/** Returns the keys of `expression` as printed, without subscripts, and in suvat notation. */
 export function listExpressionKeys(expression: string): string[] {
-  return [expression, expression.replace(SUBSCRIPT_OR_DELTA, '')].flatMap(listEquationKeys);
+  const suvatExpression = expression.replace(INITIAL_VELOCITY, 'u').replace(DISPLACEMENT, 's');
+  const notations = new Set([
+    expression,
+    expression.replace(SUBSCRIPT_OR_DELTA, ''),
+    suvatExpression.replace(SUBSCRIPT_OR_DELTA, ''),
+  ]);
+  return Array.from(notations).flatMap(text => [...listLiteralKeys(text), ...listLetterKeys(text)]);
 }

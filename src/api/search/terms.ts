@@ -2,17 +2,23 @@ import { transliterateText } from './transliterate';
 
 const STOP_WORDS = new Set(
   `a about after an and are as at be between by calculate calculating calculation calculator can
-  compute determine do does due equation equations find finding for formula formulae formulas from
+  compute determine do does due equals equation equations find finding for formula formulae formulas from
   get given has how i if in into is it its many me much my need needed of on or please required show
-  solve that the their this through to use using what whats when which why with you`.split(/\s+/),
+  solve that the their this through times to use using what whats when which why with you`.split(
+    /\s+/,
+  ),
 );
 
-const NUMBER_WORDS = new Map([
+const SYNONYMS = new Map([
   ['1st', 'first'],
   ['2nd', 'second'],
   ['3rd', 'third'],
   ['2', 'two'],
   ['3', 'three'],
+  ['feet', 'foot'],
+  ['nuclei', 'nucleus'],
+  ['radii', 'radius'],
+  ['avg', 'average'],
 ]);
 
 /** Applied in order to indexed and typed words alike, so a result need not be a real word. */
@@ -27,7 +33,7 @@ const SPELLING_RULES: readonly (readonly [RegExp, string])[] = [
 const SPELLING_RULE_TRIGGER = /[rs]$|z/;
 
 function normaliseWord(word: string): string {
-  if (!SPELLING_RULE_TRIGGER.test(word)) return NUMBER_WORDS.get(word) ?? word;
+  if (!SPELLING_RULE_TRIGGER.test(word)) return SYNONYMS.get(word) ?? word;
   return SPELLING_RULES.reduce((term, rule) => term.replace(rule[0], rule[1]), word);
 }
 
@@ -49,6 +55,12 @@ export function listTerms(text: string): string[] {
 export function listQueryTerms(query: string): string[] {
   const words = splitWords(query);
   return words.length === 1 ? words.map(normaliseWord) : listTerms(query);
+}
+
+/** Keeps the case and punctuation of the other words: "what is the value of G?" becomes "G". */
+export function removeStopWords(query: string): string {
+  const words = query.split(/[\s?]+|value of/i).filter(word => !STOP_WORDS.has(word.toLowerCase()));
+  return words.join(' ').trim() || query;
 }
 
 /** Returns the prefix that `term` shares with related words: "rotat" for "rotating". */
