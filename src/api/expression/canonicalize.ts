@@ -44,9 +44,7 @@ function readNested(cursor: TokenCursor, read: (cursor: TokenCursor) => string):
 function consumeClosingBracket(cursor: TokenCursor, opening: Token): void {
   const token = consumeToken(cursor);
   if (token.kind === ',') throwParseError('unexpected-comma', token.span);
-  if (token.kind !== ')') {
-    throwParseError('unclosed-bracket', { position: token.span.position, text: opening.span.text });
-  }
+  if (token.kind !== ')') throwParseError('unclosed-bracket', token.span);
   if (opening.kind === '(' && !BRACKET_PAIRS.includes(opening.character + token.character)) {
     throwParseError('unmatched-bracket', token.span);
   }
@@ -82,7 +80,7 @@ function readRadicand(cursor: TokenCursor, { span }: FunctionToken): string {
   return radicand;
 }
 
-/** Reads the `3x` of `sin 3x`. `sin x/2`, `sin 2*x` and `sin 2(x+1)` each have two readings. */
+/** Reads the `3x` of `sin 3x`. `sin x/2`, `sin 1/x`, `sin 2*x` and `sin 2(x+1)` are ambiguous. */
 function readBareArgument(cursor: TokenCursor, { span }: FunctionToken): string {
   let argument = readNested(cursor, readFactor);
   while (isNamedLeaf(peekToken(cursor))) argument += `*${readNested(cursor, readFactor)}`;

@@ -35,6 +35,6 @@ export {
   splitSymbolMarkup,
 } from './symbols';
 export type { SymbolMarkupPart } from './symbols';
-export { listSymbols } from './traverse';
+export { countNodes, listSymbols } from './traverse';
 export { FUNCTION_NAMES } from './types';
 export type { BinaryOperator, DecimalSeparator, Equation, Expression, FunctionName } from './types';

@@ -37,6 +37,11 @@ export type ParsedEquation = { status: 'ok'; equation: Equation } | ParseError;
 /** The only nodes that mathjs builds from canonical text. */
 type CanonicalNode = ConstantNode | SymbolNode | ParenthesisNode | FunctionNode | OperatorNode;
 
+interface Parser extends TokenCursor {
+  /** Catalogue text is trusted, so its constant subtrees are not evaluated while parsing. */
+  isTrusted: boolean;
+}
+
 const EQUATION_CACHE_SIZE = 128;
 
 function convertNode(mathNode: MathNode, tokens: readonly Token[]): Expression {
@@ -72,18 +77,18 @@ function assertRepresentable(expression: Expression, tokens: readonly Token[]): 
   throwParseError(result.status, (token ?? tokens[0]).span);
 }
 
-function readExpression(cursor: TokenCursor): Expression {
-  const expression = convertNode(parseSyntaxTree(readCanonicalText(cursor)), cursor.tokens);
-  assertRepresentable(expression, cursor.tokens);
+function readExpression(parser: Parser): Expression {
+  const expression = convertNode(parseSyntaxTree(readCanonicalText(parser)), parser.tokens);
+  if (!parser.isTrusted) assertRepresentable(expression, parser.tokens);
   return expression;
 }
 
-function readEquation(cursor: TokenCursor): Equation {
-  const left = readExpression(cursor);
-  if (cursor.tokens[cursor.index].kind !== '=')
+function readEquation(parser: Parser): Equation {
+  const left = readExpression(parser);
+  if (parser.tokens[parser.index].kind !== '=')
     return { left, right: { type: 'number', value: 0 } };
-  cursor.index += 1;
-  return { left, right: readExpression(cursor) };
+  parser.index += 1;
+  return { left, right: readExpression(parser) };
 }
 
 function assertAtEnd({ tokens, index }: TokenCursor): void {
@@ -96,7 +101,7 @@ function assertAtEnd({ tokens, index }: TokenCursor): void {
 function parseText<Result>(
   text: string,
   { decimalSeparator = '.', symbols = 'typed', allowsDefinition = false }: ParseOptions,
-  read: (cursor: TokenCursor) => Result,
+  read: (parser: Parser) => Result,
 ): Result | ParseError {
   try {
     if (text.length > MAX_EXPRESSION_LENGTH) {
@@ -104,9 +109,9 @@ function parseText<Result>(
     }
     const tokens = tokenize(text, { decimalSeparator, symbols, allowsDefinition });
     if (tokens[0].kind === 'end') throwParseError('empty', tokens[0].span);
-    const cursor = { tokens, index: 0, depth: 0 };
-    const result = read(cursor);
-    assertAtEnd(cursor);
+    const parser = { tokens, index: 0, depth: 0, isTrusted: symbols === 'catalog' };
+    const result = read(parser);
+    assertAtEnd(parser);
     return result;
   } catch (error) {
     if (error instanceof ParseException) return error.parseError;
@@ -115,17 +120,17 @@ function parseText<Result>(
 }
 
 export function parseExpression(text: string, options: ParseOptions = {}): ParsedExpression {
-  return parseText<ParsedExpression>(text, options, cursor => ({
+  return parseText<ParsedExpression>(text, options, parser => ({
     status: 'ok',
-    expression: readExpression(cursor),
+    expression: readExpression(parser),
   }));
 }
 
 /** Text without `=` is read as `text = 0`. */
 export function parseEquation(text: string, options: ParseOptions = {}): ParsedEquation {
-  return parseText<ParsedEquation>(text, options, cursor => ({
+  return parseText<ParsedEquation>(text, options, parser => ({
     status: 'ok',
-    equation: readEquation(cursor),
+    equation: readEquation(parser),
   }));
 }
 

@@ -13,8 +13,8 @@ type PlainReason =
   | 'overflow' // `1e999` → `1e999`; `9^9^9` → `9`, the first operand
   | 'underflow' // `1e-999` → `1e-999`
   | 'missing-operand' // `2+*3` → `*`; `2+` → empty, at the end of the input
-  | 'missing-operator' // `2 3` → `3`
-  | 'unclosed-bracket' // `sin(x` → `(`, at the position where `)` is expected
+  | 'missing-operator' // `x 3` → `3`
+  | 'unclosed-bracket' // `sin(x` → empty, at the position where `)` is expected
   | 'unmatched-bracket' // `x)` → `)`
   | 'unexpected-comma' // `log(x, 2)` → `,`
   | 'unexpected-equals' // `x=1=2` → `=`

@@ -1,4 +1,12 @@
-const RELATIVE_ROUNDING_ERROR = 2 * Number.EPSILON;
+/** The error that a few consecutive operations accumulate, as a multiple of one rounding error. */
+const ACCUMULATED_ERROR_FACTOR = 4;
+
+// The longer a decimal, the likelier that it matches by coincidence, and the closer it must be.
+const ROUNDINGS = [
+  { droppedDigitCount: 5, errorFactor: ACCUMULATED_ERROR_FACTOR },
+  { droppedDigitCount: 3, errorFactor: 2 },
+  { droppedDigitCount: 1, errorFactor: 1 },
+];
 
 /**
  * Returns the short decimal (or 0) that `value` differs from only by rounding, otherwise `value`.
@@ -8,12 +16,14 @@ export function removeRoundingResidue(value: number, operandMagnitude = 0): numb
   if (!Number.isFinite(value)) return value;
   const magnitude = Math.abs(value);
   const scale = Math.max(magnitude, operandMagnitude);
-  const tolerance = RELATIVE_ROUNDING_ERROR * scale;
-  if (magnitude <= tolerance) return 0;
-  // Rounding to one digit fewer than are reliable makes a match by coincidence rare.
-  const reliableDigitCount = Math.floor(Math.log10(magnitude / scale / RELATIVE_ROUNDING_ERROR));
-  const rounded = Number(value.toPrecision(Math.max(1, reliableDigitCount - 1)));
-  return Math.abs(rounded - value) <= tolerance ? rounded : value;
+  const roundingError = Number.EPSILON * scale;
+  if (magnitude <= ACCUMULATED_ERROR_FACTOR * roundingError) return 0;
+  const reliableDigitCount = Math.floor(Math.log10(magnitude / scale / Number.EPSILON));
+  for (const { droppedDigitCount, errorFactor } of ROUNDINGS) {
+    const rounded = Number(value.toPrecision(Math.max(1, reliableDigitCount - droppedDigitCount)));
+    if (Math.abs(rounded - value) <= errorFactor * roundingError) return rounded;
+  }
+  return value;
 }
 
 /** Adds as decimals do: 273.25 + -273.15 is 0.1, not 0.10000000000002274. */

@@ -25,3 +25,11 @@ export function listSymbols(expression: Expression): string[] {
   const symbols = listLeaves(expression).filter(leaf => leaf.type === 'symbol');
   return Array.from(new Set(symbols.map(symbol => symbol.name)));
 }
+
+export function countNodes(expression: Expression): number {
+  if (expression.type === 'negation') return 1 + countNodes(expression.operand);
+  if (expression.type === 'call') return 1 + countNodes(expression.argument);
+  return expression.type === 'binary'
+    ? 1 + countNodes(expression.left) + countNodes(expression.right)
+    : 1;
+}
