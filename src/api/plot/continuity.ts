@@ -19,12 +19,12 @@ const NEGLIGIBLE_RELATIVE_VARIATION = 1e-6;
 const CANCELLATION_RADIUS = 1e-7;
 
 /** An edge value further than this many times the last change in y indicates divergence. */
-const MAX_EDGE_EXTRAPOLATION = 5;
+const MAX_EDGE_EXTRAPOLATION = 4;
 const ADJACENT_FRACTION = 1e-10;
 /** As a fraction of the step, the closest that a line comes to a pole. */
 export const POLE_CLEARANCE = 1 / 64;
 /** The distances from an edge, as fractions of the step, of the points added beside it. */
-export const EDGE_OFFSETS = [1 / 8, POLE_CLEARANCE, 0];
+const EDGE_OFFSETS = [1 / 8, POLE_CLEARANCE, 0];
 
 /**
  * Approaches `x` from both sides. Returns the common limit, or NaN at a pole, a jump or an edge of
@@ -60,18 +60,8 @@ export function findLimit(evaluate: RealFunction, x: number, step: number): numb
   return NaN;
 }
 
-/** Extends a line from `insideX` towards the non-finite point at `outsideX`. */
-export function approachEdge(
-  evaluate: RealFunction,
-  insideX: number,
-  outsideX: number,
-  step: number,
-): Edge {
-  const isInDomain = (x: number): boolean => Number.isFinite(evaluate(x));
-  // Most breaks are single points, which need no search.
-  const adjacentX = outsideX + (insideX - outsideX) * ADJACENT_FRACTION;
-  const edgeX = isInDomain(adjacentX) ? adjacentX : findBoundary(isInDomain, insideX, outsideX);
-  const direction = Math.sign(outsideX - insideX);
+function sampleEdge(evaluate: RealFunction, insideX: number, edgeX: number, step: number): Edge {
+  const direction = Math.sign(edgeX - insideX);
   const [far, near, edge] = EDGE_OFFSETS.map(fraction => {
     const x = edgeX - direction * fraction * step;
     return { x, y: evaluate(x) };
@@ -81,4 +71,19 @@ export function approachEdge(
     ({ x, y }) => direction * (x - insideX) > 0 && Number.isFinite(y),
   );
   return { points, isPole };
+}
+
+/** Extends a line from `insideX` towards the non-finite point at `outsideX`. */
+export function approachEdge(
+  evaluate: RealFunction,
+  insideX: number,
+  outsideX: number,
+  step: number,
+): Edge {
+  const isInDomain = (x: number): boolean => Number.isFinite(evaluate(x));
+  // Most breaks are poles at `outsideX` itself, which need no search.
+  const adjacentX = outsideX + (insideX - outsideX) * ADJACENT_FRACTION;
+  const adjacentEdge = sampleEdge(evaluate, insideX, adjacentX, step);
+  if (adjacentEdge.isPole && isInDomain(adjacentX)) return adjacentEdge;
+  return sampleEdge(evaluate, insideX, findBoundary(isInDomain, insideX, outsideX), step);
 }

@@ -1,4 +1,4 @@
-import { compileExpression, type Expression, type RealFunction } from '../expression';
+import { compileExpression, countNodes, type Expression, type RealFunction } from '../expression';
 import { approachEdge, type Edge, findLimit, POLE_CLEARANCE } from './continuity';
 import { findCriticalPoints } from './criticalPoints';
 import { listCriticalTerms } from './criticalTerms';
@@ -19,8 +19,8 @@ interface Run {
   breakAfter?: number;
 }
 
-/** Bounds the work for a curve with more poles than a screen has pixels. */
-const MAX_CRITICAL_POINT_COUNT = 2000;
+/** Bounds the count of critical points times the count of nodes, and so the running time. */
+const CRITICAL_POINT_BUDGET = 20_000;
 const NO_EDGE: Edge = { points: [], isPole: false };
 
 /** Samples the curve at each critical point within a step of `grid`. A break has a non-finite y. */
@@ -30,11 +30,12 @@ function sampleCriticalPoints(
   grid: Grid,
 ): PlotPoint[] {
   const { xMin, xMax, step } = grid;
+  const maxCount = CRITICAL_POINT_BUDGET / countNodes(expression);
   const points: PlotPoint[] = [];
   for (const { expression: term, isSingular } of listCriticalTerms(expression)) {
-    if (points.length > MAX_CRITICAL_POINT_COUNT) break;
+    if (points.length >= maxCount) break;
     for (const x of findCriticalPoints(compileExpression(term, 'x'), getSearchGrid(term, grid))) {
-      if (xMin - x <= step && x - xMax <= step) {
+      if (points.length < maxCount && xMin - x <= step && x - xMax <= step) {
         points.push({ x, y: isSingular ? findLimit(evaluate, x, step) : evaluate(x) });
       }
     }
@@ -49,7 +50,8 @@ function listRuns(
   criticalPoints: readonly PlotPoint[],
 ): Run[] {
   const runs: Run[] = [];
-  let points: PlotPoint[] = [];
+  const buffer = new Array<PlotPoint>(count + criticalPoints.length);
+  let length = 0;
   let breakBefore: number | undefined;
   let criticalIndex = 0;
   let criticalX = criticalPoints[0]?.x ?? Infinity;
@@ -68,16 +70,16 @@ function listRuns(
       criticalX = criticalPoints[criticalIndex]?.x ?? Infinity;
     }
     if (y >= minY && y <= maxY) {
-      points[points.length] = { x, y };
+      buffer[length++] = { x, y };
       continue;
     }
-    if (points.length > 0) {
-      runs.push({ points, breakBefore, breakAfter: x });
-      points = [];
+    if (length > 0) {
+      runs.push({ points: buffer.slice(0, length), breakBefore, breakAfter: x });
+      length = 0;
     }
     breakBefore = x;
   }
-  return [...runs, { points, breakBefore }];
+  return [...runs, { points: buffer.slice(0, length), breakBefore }];
 }
 
 /** Removes, in place, the points at either end of `points` that lie outside [minX, maxX]. */
@@ -91,10 +93,10 @@ function buildSegment(
   evaluate: RealFunction,
   { xMin, xMax, step }: Grid,
 ): Segment {
-  // A sample that misses a pole only by rounding has a meaningless value, such as 1e17.
   const minX = breakBefore ?? -Infinity;
   const maxX = breakAfter ?? Infinity;
   const scale = Math.min(step, maxX - minX);
+  // A sample that misses a pole only by rounding has a meaningless value, such as 1e17.
   trimPoints(points, minX + POLE_CLEARANCE * scale, maxX - POLE_CLEARANCE * scale);
   const extendLine = (end: PlotPoint | undefined, breakX: number | undefined): Edge =>
     end && breakX !== undefined ? approachEdge(evaluate, end.x, breakX, scale) : NO_EDGE;

@@ -1,54 +1,16 @@
-import { EDGE_OFFSETS } from './continuity';
 import type { Grid } from './grid';
 import type { Segment } from './traceCurve';
 import type { AxisRange, PlotPoint } from './types';
 
-/** The fraction of the samples, on each side of a pole, that may belong to a spike. */
-const SPIKE_WIDTH = 0.025;
-/** The fraction of the values, at each extreme, that the typical range leaves out. */
-const TAIL_FRACTION = 0.1;
-const QUANTILE_SAMPLE_COUNT = 50;
+// A spike extends from its pole by the smaller of these fractions of the x-range and of its segment.
+const SPIKE_FRACTION_OF_RANGE = 0.035;
+const SPIKE_FRACTION_OF_SEGMENT = 0.08;
+/** How much of a spike stays visible, as a fraction of the height of the rest of the curve. */
+const SPIKE_VISIBLE_HEIGHT = 0.5;
 /** A smaller spread, relative to the values, is rounding noise on a constant. */
 const MIN_RELATIVE_SPREAD = 1e-13;
 /** Keeps `max - min` finite, with room for the chart's margins. */
 const MAX_MAGNITUDE = Number.MAX_VALUE / 8;
-
-/** Widens `range` to cover points[start..end). */
-function coverPoints(
-  range: AxisRange,
-  points: readonly PlotPoint[],
-  start = 0,
-  end = points.length,
-): AxisRange {
-  let { min, max } = range;
-  for (let index = start; index < end; index++) {
-    const { y } = points[index];
-    if (y < min) min = y;
-    if (y > max) max = y;
-  }
-  return { min, max };
-}
-
-/** The range between two quantiles of y, widened on each side by its own spread. */
-function findOutlierFences(segments: readonly Segment[], grid: Grid): AxisRange {
-  const points = ([] as PlotPoint[]).concat(...segments.map(segment => segment.points));
-  const stride = Math.ceil(points.length / QUANTILE_SAMPLE_COUNT);
-  const values: number[] = [];
-  for (let index = 0; index < points.length; index += stride) {
-    // Only grid samples count; the points added beside breaks would bias the quantiles.
-    while (index < points.length - 1 && !isOnGrid(points[index].x, grid)) index++;
-    values.push(points[index].y);
-  }
-  const sortedValues = new Float64Array(values).sort();
-  const tailCount = Math.floor(TAIL_FRACTION * values.length);
-  const low = sortedValues[tailCount];
-  const high = sortedValues[values.length - 1 - tailCount];
-  return { min: low - (high - low), max: high + (high - low) };
-}
-
-function isOnGrid(x: number, { xMin, step }: Grid): boolean {
-  return x === xMin + Math.round((x - xMin) / step) * step;
-}
 
 function clampMagnitude(value: number): number {
   return Math.min(Math.max(value, -MAX_MAGNITUDE), MAX_MAGNITUDE);
@@ -63,22 +25,54 @@ function ensureHeight(range: AxisRange): AxisRange {
   return { min: min - margin, max: max + margin };
 }
 
+/** Widens `range` to cover points[start..end). */
+function coverPoints(
+  range: AxisRange,
+  points: readonly PlotPoint[],
+  start: number,
+  end: number,
+): AxisRange {
+  let { min, max } = range;
+  for (let index = start; index < end; index++) {
+    const { y } = points[index];
+    if (y < min) min = y;
+    if (y > max) max = y;
+  }
+  return { min, max };
+}
+
+/** The indices [start, end) of the points between the spikes of a segment; never empty. */
+function findInterior(
+  { points, startsAtPole, endsAtPole }: Segment,
+  { xMin, xMax }: Grid,
+): { start: number; end: number } {
+  let start = 0;
+  let end = points.length;
+  const firstX = points[start].x;
+  const lastX = points[end - 1].x;
+  const spikeWidth = Math.min(
+    SPIKE_FRACTION_OF_RANGE * (xMax - xMin),
+    SPIKE_FRACTION_OF_SEGMENT * (lastX - firstX),
+  );
+  while (startsAtPole && start < end - 1 && points[start].x - firstX < spikeWidth) start++;
+  while (endsAtPole && start < end - 1 && lastX - points[end - 1].x < spikeWidth) end--;
+  return { start, end };
+}
+
 /** The range of y that shows the curve without its spikes; null if the curve has no point. */
 export function findYRange(segments: readonly Segment[], grid: Grid): AxisRange | null {
   if (segments.length === 0) return null;
-  const spikePointCount = Math.ceil(SPIKE_WIDTH * grid.count) + EDGE_OFFSETS.length;
   let interior: AxisRange = { min: Infinity, max: -Infinity };
   let spikes = interior;
-  for (const { points, startsAtPole, endsAtPole } of segments) {
-    const start = startsAtPole ? Math.min(spikePointCount, points.length) : 0;
-    const end = endsAtPole ? Math.max(points.length - spikePointCount, start) : points.length;
+  for (const segment of segments) {
+    const { points } = segment;
+    const { start, end } = findInterior(segment, grid);
     interior = coverPoints(interior, points, start, end);
-    spikes = coverPoints(coverPoints(spikes, points, 0, start), points, end);
+    spikes = coverPoints(coverPoints(spikes, points, 0, start), points, end, points.length);
   }
-  if (spikes.min >= interior.min && spikes.max <= interior.max) return ensureHeight(interior);
-  const fences = findOutlierFences(segments, grid);
+  const margin = SPIKE_VISIBLE_HEIGHT * (interior.max - interior.min);
   return ensureHeight({
-    min: Math.min(interior.min, Math.max(spikes.min, fences.min)),
-    max: Math.max(interior.max, Math.min(spikes.max, fences.max)),
+    min: Math.min(interior.min, Math.max(spikes.min, interior.min - margin)),
+    max: Math.max(interior.max, Math.min(spikes.max, interior.max + margin)),
   });
 }
