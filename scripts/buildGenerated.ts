@@ -1,9 +1,10 @@
-// Writes generated/: the tree-shaken mathjs parser, the WebView pages and the formula image index.
-// npm runs this script as `prepare`.
+// Writes generated/: the tree-shaken mathjs parser, the WebView pages, the formula image index and
+// the licence texts. npm runs this script as `prepare`.
 import { buildSync } from 'esbuild';
 import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import { bundlePage } from './bundlePage';
 import { getImagePath, readManifest } from './formulaImageManifest';
+import { readLicences } from './licences';
 
 const OUTPUT_DIRECTORY = 'generated';
 
@@ -57,4 +58,5 @@ function buildFormulaImageIndex(): void {
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 buildParser();
 buildFormulaImageIndex();
+writeFileSync(`${OUTPUT_DIRECTORY}/licences.json`, JSON.stringify(readLicences()));
 void buildPages();

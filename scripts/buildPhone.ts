@@ -2,6 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { listUncreditedPackages } from './licences';
 
 const OUTPUT_DIRECTORY = 'build/phone';
 const CLI_PATH = 'node_modules/react-native/cli.js';
@@ -62,6 +63,10 @@ function checkBundledModules(sourceMapPath: string): void {
   );
   if (developmentModules.length > 0) {
     throw new Error(`${sourceMapPath} lists development modules: ${developmentModules.join(', ')}`);
+  }
+  const uncreditedPackages = listUncreditedPackages(sources);
+  if (uncreditedPackages.length > 0) {
+    throw new Error(`scripts/transitivePackages.json lacks: ${uncreditedPackages.join(', ')}`);
   }
 }
 

@@ -46,6 +46,14 @@ export async function bundleFile(entryPath: string): Promise<string> {
   return outputFiles[0].text;
 }
 
+/** esbuild leaves regular expressions unescaped, and Hermes stores a non-ASCII string as UTF-16. */
+function escapeNonAscii(script: string): string {
+  return script.replace(
+    /[\u0080-\uffff]/g,
+    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 async function buildInterFontFaces(): Promise<string> {
   const rules = [];
   for (const { fileName, weight, characters } of INTER_SUBSETS) {
@@ -63,7 +71,7 @@ async function buildInterFontFaces(): Promise<string> {
 
 /** Bundles `main.ts` and `style.css` of `pageDirectory` into one HTML document that loads nothing. */
 export async function bundlePage(pageDirectory: string): Promise<string> {
-  const script = await bundleFile(path.join(pageDirectory, 'main.ts'));
+  const script = escapeNonAscii(await bundleFile(path.join(pageDirectory, 'main.ts')));
   const style = await bundleFile(path.join(pageDirectory, 'style.css'));
   return [
     '<!doctype html><html lang="en-GB"><head><meta charset="utf-8">',

@@ -18,7 +18,7 @@ export async function openScene(page: Page, scene: Scene, fontScale = 1) {
   await waitForStableLayout(page);
 }
 
-async function waitForStableLayout(page: Page) {
+export async function waitForStableLayout(page: Page) {
   let previousState = '';
   async function isUnchanged() {
     const frameStates = page.frames().map(frame =>

@@ -65,28 +65,31 @@ export function Overlay({ placement, label, onDismiss, children }: OverlayProps)
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Animated.View
-          onLayout={event => setAvailableHeight(event.nativeEvent.layout.height)}
-          style={[styles.fill, { opacity: progress }]}
-        >
-          <Modal
-            visible
-            onDismiss={onDismiss}
-            overlayAccessibilityLabel="Dismiss"
-            style={[styles.wrapper, { justifyContent }]}
-            contentContainerStyle={[styles[placement], { transform: [{ translateY }] }]}
+        <View style={styles.fill}>
+          <Animated.View
+            onLayout={event => setAvailableHeight(event.nativeEvent.layout.height)}
+            style={[styles.fill, { opacity: progress }]}
           >
-            <View
-              role="dialog"
-              aria-modal
-              aria-label={label}
-              style={[styles.panel, styles[placement], { width, maxHeight }]}
+            <Modal
+              visible
+              onDismiss={onDismiss}
+              overlayAccessibilityLabel="Dismiss"
+              style={[styles.wrapper, { justifyContent }]}
+              contentContainerStyle={[styles[placement], { transform: [{ translateY }] }]}
             >
-              {children}
-            </View>
-          </Modal>
+              <View
+                role="dialog"
+                aria-modal
+                aria-label={label}
+                style={[styles.panel, styles[placement], { width, maxHeight }]}
+              >
+                {children}
+              </View>
+            </Modal>
+          </Animated.View>
+          {/* VoiceOver ignores the siblings of a Modal, so the toasts are one level above it. */}
           <ToastHost bottomInset={insets.bottom} />
-        </Animated.View>
+        </View>
       </KeyboardAvoidingView>
     </Portal>
   );

@@ -29,7 +29,6 @@ export function ScreenHeader({ title, children }: ScreenHeaderProps): ReactEleme
             variant="title"
             size={title.length > LONG_TITLE_LENGTH ? LONG_TITLE_SIZE : undefined}
             maxFontScale={HEADER_MAX_FONT_SCALE}
-            numberOfLines={2}
           >
             {title}
           </AppText>

@@ -36,7 +36,7 @@ export function Sheet({
             role="heading"
             variant="title"
             maxFontScale={HEADER_MAX_FONT_SCALE}
-            numberOfLines={3}
+
             style={styles.title}
           >
             {title}

@@ -4,10 +4,12 @@ import { Snackbar } from 'react-native-paper';
 import { Touchable } from '../controls/Touchable';
 import { useToastActions, useToastList, type Toast } from '../providers/ToastProvider';
 import { AppText } from '../theme/AppText';
+import { useTheme } from '../theme/theme';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, radius, spacing } from '../theme/tokens';
 
 function ToastBar({ toast: { id, message, action } }: { toast: Toast }): ReactElement {
   const { dismissToast } = useToastActions();
+  const { isLargeText } = useTheme();
 
   function runAction(): void {
     dismissToast(id);
@@ -26,8 +28,8 @@ function ToastBar({ toast: { id, message, action } }: { toast: Toast }): ReactEl
       style={styles.bar}
       contentStyle={styles.content}
     >
-      <View style={styles.row}>
-        <AppText color="background" numberOfLines={4} style={styles.message}>
+      <View style={isLargeText ? styles.column : styles.row}>
+        <AppText color="background" style={styles.message}>
           {message}
         </AppText>
         {action && (
@@ -67,6 +69,13 @@ const styles = StyleSheet.create({
   bar: { margin: 0, borderRadius: radius.control },
   content: { marginHorizontal: 0, marginVertical: 0 },
   row: { minHeight: 52, flexDirection: 'row', alignItems: 'center' },
-  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  column: { alignItems: 'flex-start' },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   action: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: spacing.lg },
 });

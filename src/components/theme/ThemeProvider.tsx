@@ -1,11 +1,6 @@
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AccessibilityInfo, StatusBar, useColorScheme } from 'react-native';
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-  ThemeProvider as PaperThemeProvider,
-  type MD3Theme,
-} from 'react-native-paper';
+import { DefaultTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { useServices } from '../providers/services';
 import { useUserData } from '../providers/StoreProvider';
 import { createTheme, ThemeContext, type Theme } from './theme';
@@ -23,11 +18,12 @@ function useReducedMotion(): boolean {
   return isReducedMotion;
 }
 
-function createPaperTheme({ isDark, colors, isReducedMotion }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+// Importing MD3DarkTheme would bundle all of Paper, because its Babel plugin has no mapping for it.
+function createPaperTheme({ isDark, colors, isReducedMotion }: Theme): typeof DefaultTheme {
   return {
-    ...baseTheme,
-    colors: { ...baseTheme.colors, ...colors, inverseSurface: colors.onSurface },
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, ...colors, inverseSurface: colors.onSurface },
     animation: { scale: isReducedMotion ? 0 : 1 },
   };
 }

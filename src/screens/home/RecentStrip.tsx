@@ -40,7 +40,7 @@ export function RecentStrip(): ReactElement | null {
           >
             <Card style={styles.card}>
               <View style={styles.picture}>{picture}</View>
-              <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+              <AppText variant="caption" color="onSurfaceVariant">
                 {title}
               </AppText>
             </Card>

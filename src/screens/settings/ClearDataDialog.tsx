@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/controls/Button';
+import { useSingleSubmit } from '../../components/controls/useSingleSubmit';
+import { Dialog, DialogActions } from '../../components/layout/Dialog';
+import { useRecentResults } from '../../components/providers/RecentResultsProvider';
+import { useStore } from '../../components/providers/StoreProvider';
+import { useToastActions } from '../../components/providers/ToastProvider';
+import { useRootNavigation } from '../routes';
+
+export function ClearDataDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
+  const navigation = useRootNavigation();
+  const store = useStore();
+  const { clearResults } = useRecentResults();
+  const { showToast, dismissAllToasts } = useToastActions();
+
+  const clearData = useSingleSubmit(async () => {
+    const { status } = await store.clearAll();
+    if (status !== 'saved') {
+      showToast('Your data couldn’t be cleared. Please try again.');
+      return false;
+    }
+    clearResults();
+    dismissAllToasts();
+    showToast('All your data was cleared');
+    // Remounting the tabs discards their state too, such as the text in Home's search field.
+    navigation.reset({ routes: [{ name: 'Tabs', params: { screen: 'Settings' } }] });
+    return true;
+  });
+
+  return (
+    <Dialog
+      title="Clear all your data?"
+      message="This deletes your saved calculations, plots, favourites, solver entries and recent items, and resets your settings. It can’t be undone."
+      onDismiss={onDismiss}
+    >
+      <DialogActions>
+        <Button variant="text" label="Cancel" onPress={onDismiss} />
+        <Button variant="danger" label="Clear everything" onPress={() => clearData()} />
+      </DialogActions>
+    </Dialog>
+  );
+}
