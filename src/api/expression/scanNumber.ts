@@ -85,6 +85,8 @@ export function scanNumber(text: string, start: number, context: NumberContext):
   const match = TWO_READINGS.exec(mantissa);
   if (!match || match[2] === context.decimalSeparator) return { end, value };
   const [, integer, , fraction] = match;
+  const isScientificNotation = integer.length === 1 && end > mantissaEnd;
+  if (isScientificNotation) return { end, value };
   const groupedValue = Number(`${integer}${fraction}e${exponent}`);
   if (groupedValue === Infinity) return { end, cause: { reason: 'overflow' } };
   const suffix = text.slice(mantissaEnd, end).replace('**', '^').replace('*', '×');
