@@ -44,6 +44,11 @@ body {
   scrollbar-width: none;
 }
 
+/* A frame is transparent only while its colour scheme matches that of its page. */
+iframe {
+  color-scheme: normal;
+}
+
 /* A wide desktop window shows the app at the size of a phone. */
 @media (min-width: 600px) and (not (pointer: coarse)) {
   body {

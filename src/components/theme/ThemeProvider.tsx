@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo, StatusBar, useColorScheme } from 'react-native';
+import { AccessibilityInfo, Appearance, StatusBar, useColorScheme } from 'react-native';
 import { DefaultTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { useServices } from '../providers/services';
 import { useUserData } from '../providers/StoreProvider';
@@ -39,6 +39,11 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
     [isDark, fontScale, isReducedMotion],
   );
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+
+  // Native views, such as the keyboard and the navigation bar, follow the setting too.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
 
   // PaperProvider is not used because it overwrites `animation.scale` of a custom theme.
   return (
