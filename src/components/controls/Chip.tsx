@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../theme/AppText';
 import { Icon, type IconName } from '../theme/Icon';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { radius, spacing, type AccentName } from '../theme/tokens';
+import { MIN_TOUCH_TARGET, radius, spacing, type AccentName } from '../theme/tokens';
 import { Touchable } from './Touchable';
 
 export interface ChipAppearance {
@@ -21,15 +21,15 @@ interface ChipProps extends ChipAppearance {
 export function Chip({ label, icon, accent, isSelected, onPress }: ChipProps): ReactElement {
   const styles = useStyles();
   const { accents } = useTheme();
-  const tintAccent = icon || isSelected ? undefined : accent;
-  const tint = tintAccent && accents[tintAccent].tint;
+  const fillAccent = icon ? undefined : accent;
+  const fillColor = fillAccent && accents[fillAccent][isSelected ? 'foreground' : 'tint'];
   return (
     <Touchable role="radio" aria-checked={isSelected} label={label} onPress={onPress}>
       <View
         style={[
           styles.chip,
-          tint !== undefined && { backgroundColor: tint, borderColor: tint },
           isSelected && styles.selected,
+          fillColor !== undefined && { backgroundColor: fillColor, borderColor: fillColor },
         ]}
       >
         {isSelected && <Icon name="check" size={18} color="onPrimary" />}
@@ -37,7 +37,7 @@ export function Chip({ label, icon, accent, isSelected, onPress }: ChipProps): R
         <AppText
           variant="captionStrong"
           color={isSelected ? 'onPrimary' : 'onSurface'}
-          accent={tintAccent}
+          accent={isSelected ? undefined : fillAccent}
         >
           {label}
         </AppText>
@@ -48,9 +48,11 @@ export function Chip({ label, icon, accent, isSelected, onPress }: ChipProps): R
 
 const useStyles = createThemedStyles(({ colors }) => ({
   chip: {
+    minWidth: MIN_TOUCH_TARGET,
     minHeight: 38,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     marginVertical: 5,
     paddingHorizontal: 14,

@@ -1,5 +1,6 @@
-import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme/theme';
 import { spacing } from '../theme/tokens';
 import { Chip, type ChipAppearance } from './Chip';
 
@@ -17,23 +18,30 @@ interface ChipGroupProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A horizontally scrolling single choice. It opens scrolled to the selected chip. */
+/** A horizontally scrolling single choice. It scrolls the selected chip into view. */
 export function ChipGroup<Value>({
   label,
   options,
   value,
   onChange,
 }: ChipGroupProps<Value>): ReactElement {
+  const { isReducedMotion } = useTheme();
   const scrollRef = useRef<ScrollView>(null);
   const hasScrolledRef = useRef(false);
+  const [offsetsByIndex, setOffsetsByIndex] = useState<Partial<Record<number, number>>>({});
+  const selectedOffset = offsetsByIndex[options.findIndex(option => option.value === value)];
 
-  function scrollToInitialChip({ nativeEvent }: LayoutChangeEvent): void {
-    if (hasScrolledRef.current) return;
-    hasScrolledRef.current = true;
+  useEffect(() => {
+    if (selectedOffset === undefined) return;
     scrollRef.current?.scrollTo({
-      x: Math.max(0, nativeEvent.layout.x - LEADING_OFFSET),
-      animated: false,
+      x: Math.max(0, selectedOffset - LEADING_OFFSET),
+      animated: hasScrolledRef.current && !isReducedMotion,
     });
+    hasScrolledRef.current = true;
+  }, [selectedOffset, isReducedMotion]);
+
+  function recordOffset(index: number, offset: number): void {
+    setOffsetsByIndex(offsets => ({ ...offsets, [index]: offset }));
   }
 
   return (
@@ -45,10 +53,10 @@ export function ChipGroup<Value>({
       style={styles.scrollView}
     >
       <View role="radiogroup" aria-label={label} style={styles.row}>
-        {options.map(({ value: optionValue, ...appearance }) => (
+        {options.map(({ value: optionValue, ...appearance }, index) => (
           <View
             key={appearance.label}
-            onLayout={optionValue === value ? scrollToInitialChip : undefined}
+            onLayout={event => recordOffset(index, event.nativeEvent.layout.x)}
           >
             <Chip
               {...appearance}

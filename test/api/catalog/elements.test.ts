@@ -1,27 +1,26 @@
 import {
   ELEMENT_CATEGORIES,
   getConstant,
-  getElement,
+  getElementQualifiers,
+  getGridPosition,
+  getShellOccupancy,
   listElements,
+  listSubshells,
 } from '../../../src/api/catalog';
 import { getRelativeError, listDuplicates } from './assertionHelpers';
 
 const elements = listElements();
-const ICE_POINT_K = 273.15;
 
 function listSymbolsWhere(predicate) {
   return elements.filter(predicate).map(element => element.symbol);
 }
 
-function listSubshells(electronConfig) {
-  return electronConfig.split(' ').flatMap(part => {
-    if (part.startsWith('[')) return listSubshells(getElement(part.slice(1, -1)).electronConfig);
-    return { capacity: 4 * 'spdf'.indexOf(part[1]) + 2, electronCount: Number(part.slice(2)) };
-  });
+function countElectrons(element) {
+  return getShellOccupancy(element).reduce((sum, electronCount) => sum + electronCount);
 }
 
-function countElectrons({ electronConfig }) {
-  return listSubshells(electronConfig).reduce((sum, subshell) => sum + subshell.electronCount, 0);
+function isOverfilled({ letter, electronCount }) {
+  return electronCount > 4 * 'spdf'.indexOf(letter) + 2;
 }
 
 test('atomic numbers run from 1 to 118', () => {
@@ -42,16 +41,13 @@ test('the electrons of a configuration sum to the atomic number', () => {
 });
 
 test('no subshell exceeds its capacity', () => {
-  const overfilledSymbols = listSymbolsWhere(({ electronConfig }) =>
-    listSubshells(electronConfig).some(({ electronCount, capacity }) => electronCount > capacity),
-  );
-  expect(overfilledSymbols).toEqual([]);
+  expect(listSymbolsWhere(element => listSubshells(element).some(isOverfilled))).toEqual([]);
 });
 
 test('each grid position is used once', () => {
   const positions = elements
-    .filter(element => element.group !== null)
-    .map(({ period, group }) => `period ${period}, group ${group}`);
+    .map(getGridPosition)
+    .map(({ rowIndex, columnIndex }) => `row ${rowIndex}, column ${columnIndex}`);
   expect(listDuplicates(positions)).toEqual([]);
 });
 
@@ -101,7 +97,7 @@ test('an element that sublimes has no melting point', () => {
   ]);
 });
 
-test.each(elements.filter(({ boilK }) => boilK !== null && boilK < ICE_POINT_K))(
+test.each(elements.filter(element => getElementQualifiers(element).isGas))(
   'the density of $name is within 2% of an ideal gas at 0 °C',
   ({ density, atomicMass, category }) => {
     const molarMass = category === 'noble-gas' ? atomicMass : 2 * atomicMass;

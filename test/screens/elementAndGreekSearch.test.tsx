@@ -1,0 +1,29 @@
+import { screen } from '@testing-library/react-native';
+import { dispatchEvent, pressButton, renderApp, typeQuery } from './appDriver';
+
+async function openFirstResult(query) {
+  await renderApp();
+  await typeQuery(query);
+  const [firstResult] = screen.getAllByRole('button', { name: /^(?!Clear text)\w/ });
+  await dispatchEvent(firstResult, 'press');
+}
+
+describe.each([
+  ['Fe', 'Iron', /^Iron, Fe, number 26/],
+  ['26', 'Iron', /^Iron, Fe, number 26/],
+  ['λ', 'Lambda', /^Lambda, highlighted/],
+  ['lambda', 'Lambda', /^Lambda, highlighted/],
+])('the first result for "%s" on Home', (query, name, expectedLabel) => {
+  test(`opens ${name}`, async () => {
+    await openFirstResult(query);
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  test('opens again from Recent', async () => {
+    await openFirstResult(query);
+    await pressButton('Back');
+    await typeQuery('');
+    await pressButton(`${name}, recent`);
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+});
