@@ -1,4 +1,3 @@
-export { containsFraction } from './rearrange/complexity';
 export { explainSolution } from './rearrange/explain';
 export type { Explanation } from './rearrange/explain';
 export type { DisplayHints } from './rearrange/types';

@@ -12,7 +12,7 @@ import {
 import {
   isWithinBounds,
   MAX_ROOT_COUNT,
-  snapToBounds,
+  roundRoot,
   sortDistinct,
   takeByMagnitude,
 } from './selectRoots';
@@ -72,7 +72,7 @@ function createResult(
  */
 function listDerivations(candidates: Candidate[], problem: Problem): Derivation[] {
   const derivations = candidates.map(({ root, branches }) => ({
-    root: snapToBounds(root, problem),
+    root: roundRoot(root, problem),
     branches,
   }));
   const accepted = derivations.filter(({ root }) => isWithinBounds(root, problem));
@@ -124,7 +124,7 @@ function solveNumerically(problem: Problem): Solution {
   if (outcome === 'indeterminate') {
     return createFailedSolution({ status: outcome, contradictions: [] });
   }
-  const roots = outcome.roots.map(root => snapToBounds(createInput(root), problem));
+  const roots = outcome.roots.map(root => roundRoot(createInput(root), problem));
   const result = createResult(roots, problem, 'numeric', outcome.isTruncated);
   return { result, derivations: [], contradictions: [] };
 }

@@ -1,7 +1,9 @@
 import type { Quantity } from '../catalog';
 import {
   type Expression,
+  memoize,
   printLatex,
+  type PrintOptions,
   printSymbolLatex,
   printSymbolText,
   printText,
@@ -11,6 +13,7 @@ import { formatNumber, type NumberFormat } from '../numbers';
 import { appendUnitLabel } from '../units';
 import type { MathLine } from './types';
 
+const MAX_CACHED_NUMBERS = 32;
 const SUPERSCRIPT_CHARACTERS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁻';
 const PLAIN_CHARACTERS = '0123456789-';
 const UNIT_CHARACTER_LATEX: Record<string, string> = {
@@ -30,12 +33,10 @@ const UNIT_CHARACTER_LATEX: Record<string, string> = {
   ₕ: '_h',
 };
 
-export function joinLines(parts: readonly MathLine[], separator: string | MathLine): MathLine {
-  const { latex, text } =
-    typeof separator === 'string' ? { latex: separator, text: separator } : separator;
+export function joinLines(parts: readonly MathLine[], separator: string): MathLine {
   return {
-    latex: parts.map(part => part.latex).join(latex),
-    text: parts.map(part => part.text).join(text),
+    latex: parts.map(part => part.latex).join(separator),
+    text: parts.map(part => part.text).join(separator),
   };
 }
 
@@ -47,24 +48,29 @@ export function printSymbolLine(symbol: string): MathLine {
   return { latex: printSymbolLatex(symbol), text: printSymbolText(symbol) };
 }
 
-export function printExpressionLine(
-  expression: Expression,
+/** Options that print `values` in place of their symbols. */
+export function createPrintOptions(
   format: NumberFormat,
-  values?: SymbolValues,
-): MathLine {
-  const options = { values, formatNumber: (value: number) => formatNumber(value, format) };
+  values: SymbolValues = {},
+): Required<PrintOptions> {
+  const formatValue = (value: number): string => formatNumber(value, format);
+  return { values, formatNumber: memoize(formatValue, MAX_CACHED_NUMBERS) };
+}
+
+export function printExpressionLine(expression: Expression, options: PrintOptions): MathLine {
   return { latex: printLatex(expression, options), text: printText(expression, options) };
 }
 
 export function printNumberLine(value: number, format: NumberFormat): MathLine {
-  return printExpressionLine({ type: 'number', value }, format);
+  const digits = formatNumber(Math.abs(value), format);
+  return printExpressionLine({ type: 'number', value }, { formatNumber: () => digits });
 }
 
 /** `unitText` includes the space that separates it from `number`, if there is one. */
 export function appendUnitText(number: MathLine, unitText: string): MathLine {
   if (unitText.trim() === '') return number;
-  const unitLatex = Array.from(unitText, character => UNIT_CHARACTER_LATEX[character] ?? character)
-    .join('')
+  const unitLatex = unitText
+    .replace(/[^\w/]/g, character => UNIT_CHARACTER_LATEX[character] ?? character)
     .replace(/[⁰¹²³⁴-⁹⁻]+/g, superscript => {
       const indices = Array.from(superscript, character =>
         SUPERSCRIPT_CHARACTERS.indexOf(character),

@@ -10,9 +10,9 @@ import { type Expression, getEquation, memoize, type SymbolValues } from '../exp
 import type { NumberFormat } from '../numbers';
 import { readKnownValues } from './knownValues';
 import {
+  createPrintOptions,
   joinLines,
   printEquality,
-  printExpressionLine,
   printNumberLine,
   printSymbolLine,
 } from './mathLines';
@@ -23,8 +23,9 @@ import {
   listResultConversionLines,
   listRootLines,
 } from './quantitySteps';
+import { splitEquality } from './splitEquality';
 import type { FormulaRequest, FormulaResult, MathLine, SolutionStep } from './types';
-import { createPiece, splitEquality, wrapPieces } from './wrapLines';
+import { createPiece, wrapPieces } from './wrapLines';
 
 const MAX_CACHED_FORMULAS = 8;
 const MAX_LISTED_INDEX_COUNT = 4;
@@ -59,7 +60,7 @@ function printContradiction(
   { left, right, limit }: Contradiction,
   format: NumberFormat,
 ): MathLine[] {
-  const pieces = splitEquality([left, right], side => printExpressionLine(side, format));
+  const pieces = splitEquality([left, right], createPrintOptions(format));
   if (limit) pieces.push(createPiece(limit.relation, printNumberLine(limit.value, format)));
   return wrapPieces(pieces);
 }
@@ -80,9 +81,11 @@ export function buildSolutionSteps(
   const unknown: Expression = { type: 'symbol', name: variable.symbol };
 
   const printSides = (sides: Expression[], knownValues?: SymbolValues): MathLine[] =>
-    wrapPieces(splitEquality(sides, side => printExpressionLine(side, format, knownValues)));
+    wrapPieces(splitEquality(sides, createPrintOptions(format, knownValues)));
   const rearranged = explanation.rearrangements.map(expression => [unknown, expression]);
   const substituted = rearranged.length > 0 ? rearranged : [[equation.left, equation.right]];
+  const isNumeric =
+    !canSolveSymbolically(equation, variable.symbol) && explanation.contradictions.length === 0;
 
   const steps: SolutionStep[] = [
     { kind: 'convert-inputs', lines: listInputConversionLines(context) },
@@ -95,7 +98,7 @@ export function buildSolutionSteps(
     },
     { kind: 'list-constants', lines: listConstantLines(context) },
     {
-      kind: canSolveSymbolically(equation, variable.symbol) ? 'substitute' : 'solve-numerically',
+      kind: isNumeric ? 'solve-numerically' : 'substitute',
       lines: [
         ...substituted.flatMap(sides => printSides(sides, values)),
         ...explanation.contradictions.flatMap(contradiction =>

@@ -8,12 +8,15 @@ import { convertValue, findBoundViolation, isUnitOfVariable } from './variables'
 /** A root this close to an integer prints as one at every precision that the app offers. */
 const INTEGER_TOLERANCE = 5e-11;
 
-/** The symbolic method carries extra digits, so it is preferred to a search on either form. */
-function selectEquation(formula: Formula, unknown: string): Equation {
-  const textbookEquation = getEquation(formula.expression);
-  if (!formula.numericExpression) return textbookEquation;
-  const equations = [getEquation(formula.numericExpression), textbookEquation];
-  return equations.find(equation => canSolveSymbolically(equation, unknown)) ?? equations[0];
+/**
+ * A rearrangement is computed from the textbook form, so that its branches are those of the working.
+ * It is evaluated with enough extra digits for that form's cancellation.
+ */
+function selectEquation({ expression, numericExpression }: Formula, unknown: string): Equation {
+  const equation = getEquation(expression);
+  const isExplicit = equation.left.type === 'symbol' && equation.left.name === unknown;
+  const isRearranged = !isExplicit && canSolveSymbolically(equation, unknown);
+  return numericExpression && !isRearranged ? getEquation(numericExpression) : equation;
 }
 
 function isNonInteger(value: number): boolean {

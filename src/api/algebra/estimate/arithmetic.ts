@@ -17,6 +17,8 @@ const { EPSILON } = Number;
 export const INPUT_TOLERANCE = 2 * EPSILON;
 /** The largest relative difference that counts as rounding, whatever the error bound says. */
 export const MAX_ROUNDING_TOLERANCE = 1e-7;
+/** Below this magnitude a double loses digits. */
+export const MIN_NORMAL = 2 ** -1022;
 /** 2^27 + 1, which splits a double into two halves whose products are exact. */
 const SPLIT_FACTOR = 134217729;
 
@@ -89,7 +91,7 @@ function isTrueZero(estimate: Estimate): boolean {
 
 export function multiplyEstimates(left: Estimate, right: Estimate): Estimate {
   const high = left.value * right.value;
-  if (high === 0 && !isTrueZero(left) && !isTrueZero(right)) return UNDERFLOW;
+  if (abs(high) < MIN_NORMAL && !isTrueZero(left) && !isTrueZero(right)) return UNDERFLOW;
   const crossTerms = left.value * right.low + left.low * right.value;
   const error = abs(left.value) * right.error + (abs(right.value) + right.error) * left.error;
   const low = getProductRemainder(left.value, right.value, high) + crossTerms;
@@ -99,7 +101,7 @@ export function multiplyEstimates(left: Estimate, right: Estimate): Estimate {
 export function divideEstimates(dividend: Estimate, divisor: Estimate): Estimate {
   if (divisor.value === 0) return UNDEFINED;
   const high = dividend.value / divisor.value;
-  if (high === 0 && !isTrueZero(dividend)) return UNDERFLOW;
+  if (abs(high) < MIN_NORMAL && !isTrueZero(dividend)) return UNDERFLOW;
   const product = high * divisor.value;
   const highRemainder =
     dividend.value - product - getProductRemainder(high, divisor.value, product);

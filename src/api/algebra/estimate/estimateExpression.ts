@@ -4,7 +4,7 @@ import {
   findOddDenominatorFraction,
   type SymbolValues,
 } from '../../expression';
-import type { BinaryExpression } from '../tree';
+import { type BinaryExpression, containsSymbol, createSymbol, replaceNodes } from '../tree';
 import {
   addEstimates,
   createExact,
@@ -72,4 +72,22 @@ export function estimateExpression(expression: Expression, scope: Scope): Estima
       return FUNCTION_ESTIMATORS[expression.name](argument);
     }
   }
+}
+
+/** `estimateExpression` as a function of `variable`, with every other part evaluated once. */
+export function compileEstimator(
+  expression: Expression,
+  variable: string,
+  scope: Scope,
+): (x: Estimate) => Estimate {
+  const estimates: Record<string, Estimate> = {};
+  const folded = replaceNodes(expression, node => {
+    if (containsSymbol(node, variable)) return undefined;
+    // As an exponent, only a literal fraction gives a negative base a real power.
+    if (findOddDenominatorFraction(node)) return node;
+    const name = `#${Object.keys(estimates).length}`;
+    estimates[name] = estimateExpression(node, scope);
+    return createSymbol(name);
+  });
+  return x => estimateExpression(folded, symbol => (symbol === variable ? x : estimates[symbol]));
 }

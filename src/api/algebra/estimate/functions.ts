@@ -6,6 +6,7 @@ import {
   divideEstimates,
   type Estimate,
   MAX_ROUNDING_TOLERANCE,
+  MIN_NORMAL,
   multiplyEstimates,
   negateEstimate,
   NOT_REAL,
@@ -41,7 +42,7 @@ function estimateSquareRoot(argument: Estimate): Estimate {
 
 function estimateExponential({ value, low, error }: Estimate): Estimate {
   const power = Math.exp(value);
-  if (power === 0) return UNDERFLOW;
+  if (abs(power) < MIN_NORMAL) return UNDERFLOW;
   const powerError = power * Math.expm1(error);
   return abs(value) < SMALL_ARGUMENT
     ? createEstimate(1, Math.expm1(value), powerError)
@@ -119,6 +120,7 @@ function estimateIntegerPower(base: Estimate, exponent: number): Estimate {
 
 /** A negative `base` needs an integer `exponent`. */
 export function estimatePower(base: Estimate, exponent: Estimate): Estimate {
+  if (base.value === 0 && exponent.value <= 0) return UNDEFINED;
   const isInteger = Number.isInteger(exponent.value);
   if (exponent.error < MAX_ROUNDING_TOLERANCE) {
     if (exponent.value === 0.5) return estimateSquareRoot(base);
@@ -128,14 +130,13 @@ export function estimatePower(base: Estimate, exponent: Estimate): Estimate {
   }
   if (base.value < 0 && !isInteger) return NOT_REAL;
   if (base.value === 0) {
-    if (exponent.value < 0) return UNDEFINED;
     return base === UNDERFLOW ? base : createEstimate(0, 0, base.error ** exponent.value);
   }
 
   const baseLogarithm = FUNCTION_ESTIMATORS.ln(estimateMagnitude(base));
   const logarithm = multiplyEstimates(exponent, baseLogarithm);
   const power = base.value ** exponent.value;
-  if (power === 0) return UNDERFLOW;
+  if (abs(power) < MIN_NORMAL) return UNDERFLOW;
   if (power > 0 && abs(logarithm.value) < SMALL_ARGUMENT) return estimateExponential(logarithm);
   const correction = (exponent.value * base.low) / base.value + exponent.low * baseLogarithm.value;
   const error = abs(power) * Math.expm1(logarithm.error);

@@ -5,7 +5,7 @@ import type { Feature } from './scan';
 const MAX_DENSE_EXPONENT = 45;
 const DENSE_POINTS_PER_DECADE = 4;
 const MAX_EXPONENT = 300;
-const SPARSE_DECADES_PER_POINT = 5;
+const SPARSE_DECADES_PER_POINT = 15;
 const UNIFORM_CELL_COUNT = 64;
 
 function listIntegers(first: number, last: number): number[] {
@@ -29,19 +29,8 @@ const ROOT_OFFSETS = listIntegers(0, 13).map(exponent => 2 ** -exponent);
 /** A root can lie arbitrarily close to a singularity, so these continue to the last digits. */
 const SINGULARITY_OFFSETS = [...ROOT_OFFSETS, ...listIntegers(5, 14).map(digits => 10 ** -digits)];
 
-/** Merges two ascending arrays, keeping the distinct points from `min` to `max`. */
-function mergePoints(left: number[], right: number[], { min, max }: Problem): number[] {
-  const points: number[] = [];
-  let leftIndex = 0;
-  let rightIndex = 0;
-  let previous = -Infinity;
-  while (leftIndex < left.length || rightIndex < right.length) {
-    const isLeftNext = rightIndex === right.length || left[leftIndex] < right[rightIndex];
-    const point = isLeftNext ? left[leftIndex++] : right[rightIndex++];
-    if (point >= min && point <= max && point > previous) points.push(point);
-    previous = point;
-  }
-  return points;
+export function isInDenseRange(x: number): boolean {
+  return Math.abs(Math.log10(Math.abs(x))) <= MAX_DENSE_EXPONENT;
 }
 
 export function createUniformGrid(start: number, end: number, cellCount: number): number[] {
@@ -49,19 +38,28 @@ export function createUniformGrid(start: number, end: number, cellCount: number)
   return [...listIntegers(0, cellCount - 1).map(index => start + index * cellWidth), end];
 }
 
-/** A signed logarithmic grid over the bounds, with clusters of points at `breakpoints`. */
-export function createGrid(problem: Problem, breakpoints: readonly number[]): number[] {
-  const { min, max } = problem;
-  const extraPoints = [min, max, ...createUniformGrid(min, max, UNIFORM_CELL_COUNT)];
-  for (const breakpoint of breakpoints.filter(x => x !== 0)) {
-    extraPoints.push(breakpoint);
+/** A signed logarithmic grid over the bounds, with clusters of points at them and `breakpoints`. */
+export function createGrid({ min, max }: Problem, breakpoints: readonly number[]): number[] {
+  logarithmicGrid ??= createLogarithmicGrid();
+  const points = logarithmicGrid.concat(
+    Number.isFinite(min) && Number.isFinite(max)
+      ? createUniformGrid(min, max, UNIFORM_CELL_COUNT)
+      : [],
+  );
+  for (const centre of [min, max, ...breakpoints].filter(x => x !== 0 && Number.isFinite(x))) {
+    points.push(centre);
     for (const offset of SINGULARITY_OFFSETS) {
-      extraPoints.push(breakpoint * (1 - offset), breakpoint * (1 + offset));
+      points.push(centre * (1 - offset), centre * (1 + offset));
     }
   }
-  const sortedPoints = extraPoints.filter(Number.isFinite).sort((left, right) => left - right);
-  logarithmicGrid ??= createLogarithmicGrid();
-  return mergePoints(logarithmicGrid, sortedPoints, problem);
+  // A typed array sorts numerically without calling a comparator.
+  const sortedPoints = new Float64Array(points).sort();
+  const grid: number[] = [];
+  for (let index = 0; index < sortedPoints.length; index += 1) {
+    const point = sortedPoints[index];
+    if (point >= min && point <= max && point !== sortedPoints[index + 1]) grid.push(point);
+  }
+  return grid;
 }
 
 /** The two ascending grids that close in on `feature` from below and from above. */

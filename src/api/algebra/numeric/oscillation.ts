@@ -28,21 +28,43 @@ export interface ScanOutcome {
   isComplete: boolean;
 }
 
-/** Returns the largest change of any phase across a cell, or Infinity beyond `MAX_PHASE`. */
-function compilePhaseChange(problem: Problem): (start: number, end: number) => number {
-  const { unknown, values } = problem;
-  const phases = listPhases(problem).map(phase => compileExpression(phase, unknown, values));
-  return (start, end) => {
-    let largestChange = 0;
-    for (let index = 0; index < phases.length; index += 1) {
-      const startPhase = phases[index](start);
-      const endPhase = phases[index](end);
-      if (abs(startPhase) > MAX_PHASE || abs(endPhase) > MAX_PHASE) return Infinity;
-      const change = abs(endPhase - startPhase);
-      if (change > largestChange) largestChange = change;
+/** The largest change of any of `phases` across each cell, or Infinity beyond `MAX_PHASE`. */
+function listPhaseChanges(
+  phases: readonly RealFunction[],
+  points: readonly number[],
+): Float64Array {
+  const changes = new Float64Array(max(points.length - 1, 0));
+  for (const evaluatePhase of phases) {
+    let startPhase = evaluatePhase(points[0]);
+    for (let index = 0; index < changes.length; index += 1) {
+      const endPhase = evaluatePhase(points[index + 1]);
+      const isUnresolved = startPhase * startPhase + endPhase * endPhase > MAX_PHASE * MAX_PHASE;
+      const change = isUnresolved ? Infinity : abs(endPhase - startPhase);
+      if (change > changes[index]) changes[index] = change;
+      startPhase = endPhase;
     }
-    return largestChange;
-  };
+  }
+  return changes;
+}
+
+function partitionGrid(
+  phases: readonly RealFunction[],
+  points: readonly number[],
+): { smoothSegments: number[][]; oscillatingCells: Cell[] } {
+  const phaseChanges = listPhaseChanges(phases, points);
+  const smoothSegments: number[][] = [];
+  const oscillatingCells: Cell[] = [];
+  let segmentStart = 0;
+  for (let index = 0; index < points.length; index += 1) {
+    const phaseChange = index < phaseChanges.length ? phaseChanges[index] : Infinity;
+    if (phaseChange <= MAX_PHASE_STEP) continue;
+    if (index > segmentStart) smoothSegments.push(points.slice(segmentStart, index + 1));
+    if (phaseChange < Infinity) {
+      oscillatingCells.push({ start: points[index], end: points[index + 1], phaseChange });
+    }
+    segmentStart = index + 1;
+  }
+  return { smoothSegments, oscillatingCells };
 }
 
 /** A uniform grid with one more point beyond each end, so that a root on an end is bracketed. */
@@ -59,24 +81,13 @@ export function scanOscillatingGrid(
   points: readonly number[],
   problem: Problem,
 ): ScanOutcome {
-  const getPhaseChange = compilePhaseChange(problem);
+  const { unknown, values } = problem;
+  const phases = listPhases(problem).map(phase => compileExpression(phase, unknown, values));
   const createCell = (start: number, end: number): Cell => {
-    return { start, end, phaseChange: getPhaseChange(start, end) };
+    return { start, end, phaseChange: listPhaseChanges(phases, [start, end])[0] };
   };
-  const features: Feature[] = [];
-  const pendingCells: Cell[] = [];
-
-  let segmentStart = 0;
-  for (let index = 1; index <= points.length; index += 1) {
-    const phaseChange =
-      index < points.length ? getPhaseChange(points[index - 1], points[index]) : Infinity;
-    if (phaseChange <= MAX_PHASE_STEP) continue;
-    if (phaseChange < Infinity) pendingCells.push(createCell(points[index - 1], points[index]));
-    if (index - segmentStart > 1) {
-      features.push(...scanGrid(residual, points.slice(segmentStart, index)));
-    }
-    segmentStart = index;
-  }
+  const { smoothSegments, oscillatingCells: pendingCells } = partitionGrid(phases, points);
+  const features = smoothSegments.flatMap(segment => scanGrid(residual, segment));
 
   const direction = hasRootsAccumulatingAtZero(problem) ? -1 : 1;
   const getRank = (x: number): number => direction * abs(x);

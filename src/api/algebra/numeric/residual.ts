@@ -1,13 +1,28 @@
 import { compileExpression, type Expression, type RealFunction } from '../../expression';
-import { createInput, type Estimate, UNDERFLOW } from '../estimate/arithmetic';
-import { createScope, estimateExpression, extendScope } from '../estimate/estimateExpression';
-import { containsSymbol, createResidual, isSum } from '../tree';
+import { createInput, UNDERFLOW } from '../estimate/arithmetic';
+import { compileEstimator, createScope } from '../estimate/estimateExpression';
+import {
+  containsSymbol,
+  createBinary,
+  createCall,
+  createResidual,
+  isSum,
+  listNodes,
+} from '../tree';
 import type { Problem } from '../types';
 
 const { abs } = Math;
 
 /** A sample that is this small relative to the equation's terms counts as 0. */
 const SAMPLE_TOLERANCE = 4 * Number.EPSILON;
+
+/** A residual must exceed its error bound by this factor for the point to be a clear non-root. */
+const NON_ROOT_MARGIN = 32;
+/** The relative distance at which the surroundings of a root are tested. */
+const NEIGHBOURHOOD_RADIUS = 0.01;
+
+/** `undefined` includes a point where the equation overflows or underflows. */
+export type PointClass = 'root' | 'near-root' | 'non-root' | 'undefined';
 
 /** `left - right` of an equation as a function of its unknown, at several levels of accuracy. */
 export interface Residual {
@@ -17,8 +32,7 @@ export interface Residual {
   sample: RealFunction;
   /** In double-double arithmetic, which is much slower. */
   evaluateAccurately: RealFunction;
-  /** `unknown` is for a point where the equation is undefined, overflows or underflows. */
-  classifyPoint: (x: number) => 'root' | 'non-root' | 'unknown';
+  classifyPoint: (x: number) => PointClass;
   /** True only if interval arithmetic proves that there is no root from `start` to `end`. */
   excludesRoot: (start: number, end: number) => boolean;
 }
@@ -28,27 +42,25 @@ function listSummands(expression: Expression): Expression[] {
   return [...listSummands(expression.left), ...listSummands(expression.right)];
 }
 
-/** Terms that cancel have the same size, so the last term that varies need not be evaluated. */
+/** Terms that cancel have the same size, so the longest term that varies need not be evaluated. */
 function compileTermSize(expression: Expression, { unknown, values }: Problem): RealFunction {
   const summands = listSummands(expression);
-  const lastVaryingSummand = summands.filter(summand => containsSymbol(summand, unknown)).pop();
-  const terms = summands
-    .filter(summand => summand !== lastVaryingSummand)
-    .map(summand => compileExpression(summand, unknown, values));
-  return terms.reduce<RealFunction>(
-    (getSize, evaluateTerm) => x => getSize(x) + abs(evaluateTerm(x)),
-    () => 0,
-  );
+  const [longestSummand] = summands
+    .filter(summand => containsSymbol(summand, unknown))
+    .sort((left, right) => listNodes(right).length - listNodes(left).length);
+  const size = summands
+    .filter(summand => summand !== longestSummand)
+    .map(summand => createCall('abs', summand))
+    .reduce((sum, magnitude) => createBinary(sum, '+', magnitude));
+  return compileExpression(size, unknown, values);
 }
 
 export function compileResidual(problem: Problem): Residual {
   const { equation, unknown, values } = problem;
   const expression = createResidual(equation);
-  const scope = createScope(values);
   const evaluate = compileExpression(expression, unknown, values);
   const getTermSize = compileTermSize(expression, problem);
-  const estimateAt = (x: Estimate): Estimate =>
-    estimateExpression(expression, extendScope(scope, unknown, x));
+  const estimateAt = compileEstimator(expression, unknown, createScope(values));
 
   return {
     evaluate,
@@ -60,13 +72,32 @@ export function compileResidual(problem: Problem): Residual {
     classifyPoint: x => {
       const estimate = estimateAt(createInput(x));
       if (estimate === UNDERFLOW || !Number.isFinite(estimate.value + estimate.error)) {
-        return 'unknown';
+        return 'undefined';
       }
-      return estimate.value === 0 ? 'root' : 'non-root';
+      if (estimate.value === 0) return 'root';
+      return abs(estimate.value) > NON_ROOT_MARGIN * estimate.error ? 'non-root' : 'near-root';
     },
     excludesRoot: (start, end) => {
       const enclosure = estimateAt({ value: (start + end) / 2, low: 0, error: (end - start) / 2 });
       return abs(enclosure.value) > enclosure.error;
     },
   };
+}
+
+/**
+ * True if `x` is a root and the equation clearly fails, or ends, on both sides of it: at `start` and
+ * `end`, or close by. An asymptote also holds within rounding, but not at an isolated point.
+ */
+export function isIsolatedRoot(
+  { classifyPoint }: Residual,
+  x: number,
+  start = x,
+  end = x,
+): boolean {
+  if (classifyPoint(x) !== 'root') return false;
+  const classifySide = (limit: number, neighbour: number): PointClass =>
+    classifyPoint(limit) === 'non-root' ? 'non-root' : classifyPoint(neighbour);
+  const radius = NEIGHBOURHOOD_RADIUS * abs(x);
+  const sides = [classifySide(start, x - radius), classifySide(end, x + radius)];
+  return sides.includes('non-root') && !sides.includes('root') && !sides.includes('near-root');
 }

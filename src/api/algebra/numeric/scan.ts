@@ -1,12 +1,10 @@
-import { bisectBoundary, bisectSignChange, findMinimumNearZero, refineExtremum } from './refine';
-import type { Residual } from './residual';
+import { bisectBoundary, findSignChange, findMinimumNearZero, refineExtremum } from './refine';
+import { isIsolatedRoot, type Residual } from './residual';
 
 const { abs, max, sign } = Math;
 
 /** A sample must be below a neighbour by this ratio to be a local minimum rather than noise. */
 const MINIMUM_PROMINENCE = 1 + 1e-12;
-/** The digits that `refineExtremum` determines. */
-const DOUBLE_ROOT_DIGITS = 10;
 
 /** A point that needs a finer grid around it, out to `start` and `end`. */
 export interface Feature {
@@ -18,22 +16,16 @@ export interface Feature {
 
 type FoundPoint = Pick<Feature, 'kind' | 'x'>;
 
-/** An asymptote satisfies the equation within rounding too, but not at an isolated point. */
-function isIsolatedRoot(residual: Residual, x: number, start: number, end: number): boolean {
-  const { classifyPoint } = residual;
-  return classifyPoint(x) === 'root' && [start, end].some(at => classifyPoint(at) === 'non-root');
-}
-
 function resolveSignChange(residual: Residual, start: number, end: number): FoundPoint[] {
   const { evaluate, evaluateAccurately } = residual;
-  const x = bisectSignChange(evaluate, start, end);
+  const x = findSignChange(evaluate, start, end);
   if (isIsolatedRoot(residual, x, start, end)) return [{ kind: 'root', x }];
   const isConverging = abs(evaluate(x)) <= Math.min(abs(evaluate(start)), abs(evaluate(end)));
   if (!isConverging) return [{ kind: 'singularity', x }];
 
   // Cancellation in doubles has moved or invented the sign change.
   if (sign(evaluateAccurately(start)) * sign(evaluateAccurately(end)) !== -1) return [];
-  const root = bisectSignChange(evaluateAccurately, start, end);
+  const root = findSignChange(evaluateAccurately, start, end);
   return residual.classifyPoint(root) === 'root' ? [{ kind: 'root', x: root }] : [];
 }
 
@@ -45,10 +37,8 @@ function resolveMinimum(residual: Residual, bracket: readonly number[]): FoundPo
   const minimum = findMinimumNearZero(x => outerSign * evaluate(x), bracket);
   if (minimum === undefined) return [];
 
-  const vertex = refineExtremum(evaluate, minimum);
-  const doubleRoot = [Number(vertex.toPrecision(DOUBLE_ROOT_DIGITS)), vertex, minimum].find(x =>
-    isIsolatedRoot(residual, x, start, end),
-  );
+  const candidates = [refineExtremum(evaluate, minimum), minimum];
+  const doubleRoot = candidates.find(x => isIsolatedRoot(residual, x, start, end));
   if (doubleRoot !== undefined) return [{ kind: 'root', x: doubleRoot }];
   if (outerSign * evaluate(minimum) >= 0) return [];
   return [
@@ -59,7 +49,7 @@ function resolveMinimum(residual: Residual, bracket: readonly number[]): FoundPo
 
 function resolveDomainEdge(residual: Residual, inside: number, outside: number): FoundPoint[] {
   const [x] = bisectBoundary(at => !Number.isNaN(residual.evaluate(at)), inside, outside);
-  return [{ kind: isIsolatedRoot(residual, x, inside, inside) ? 'root' : 'singularity', x }];
+  return [{ kind: isIsolatedRoot(residual, x) ? 'root' : 'singularity', x }];
 }
 
 /** Finds the roots, poles and domain edges that the ascending `points` reveal. */
@@ -83,7 +73,9 @@ export function scanGrid(residual: Residual, points: readonly number[]): Feature
     const end = points[index];
     const hasSameSign = sample > 0 ? previous > 0 : sample < 0 && previous < 0;
 
-    if (hasSameSign && index - previousIndex > 1) {
+    if (start < 0 && end > 0 && residual.classifyPoint(0) === 'root') {
+      addFeatures([{ kind: 'root', x: 0 }], previousIndex, index);
+    } else if (hasSameSign && index - previousIndex > 1) {
       const middle = points[Math.floor((previousIndex + index) / 2)];
       addFeatures(resolveMinimum(residual, [start, middle, end]), previousIndex, index);
     } else if (hasSameSign) {

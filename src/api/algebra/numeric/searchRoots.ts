@@ -6,52 +6,50 @@ import { listPhases } from '../periodicity';
 import { sortDistinct } from '../selectRoots';
 import type { Problem } from '../types';
 import { findBreakpoints } from './breakpoints';
-import { createGrid, createLocalGrids } from './grid';
+import { createGrid, createLocalGrids, isInDenseRange } from './grid';
 import { scanOscillatingGrid } from './oscillation';
-import { compileResidual, type Residual } from './residual';
+import { compileResidual, isIsolatedRoot, type PointClass, type Residual } from './residual';
 import { scanGrid } from './scan';
 
-const IDENTITY_SAMPLE_COUNT = 48;
-/** Roots farther apart than this, relative to their size, are distinct. */
-const NEIGHBOURHOOD_RADIUS = 0.01;
-/** The neighbourhood of 0, which has no size to be relative to. Its cube does not underflow. */
-const ZERO_NEIGHBOUR = 1e-100;
+const INTERVAL_SAMPLE_COUNT = 16;
 /** An irrational fraction, so that a point between two roots is not a third root by symmetry. */
 const INTERIOR_FRACTION = Math.SQRT1_2;
 
 export type SearchOutcome = { roots: number[]; isTruncated: boolean } | 'indeterminate';
 
-function isIdentity(residual: Residual, points: readonly number[]): boolean {
-  const stride = Math.ceil(points.length / IDENTITY_SAMPLE_COUNT);
+/** The points strictly between each pair of neighbouring `separators`, which are among them. */
+function splitGrid(points: readonly number[], separators: readonly number[]): number[][] {
+  const indices = separators
+    .map(separator => points.indexOf(separator))
+    .filter(index => index >= 0);
+  return [-1, ...indices].map((index, position) => points.slice(index + 1, indices[position]));
+}
+
+/**
+ * Between breakpoints the residual is analytic, so it is 0 either throughout or at isolated points.
+ * `root` means throughout, as for x > 0 in |x| = x.
+ */
+function classifyInterval(residual: Residual, points: readonly number[]): PointClass {
+  const stride = Math.ceil(points.length / INTERVAL_SAMPLE_COUNT);
+  const middleIndex = Math.floor(points.length / 2);
   let rootCount = 0;
-  for (let index = 0; index < points.length; index += 1) {
-    const sample = residual.sample(points[index]);
-    if (!Number.isFinite(sample) || (sample === 0 && index % stride !== 0)) continue;
-    const classification = residual.classifyPoint(points[index]);
-    if (classification === 'non-root') return false;
-    if (classification === 'root') rootCount += 1;
+  for (let offset = 0; offset < points.length; offset += 1) {
+    const point = points[(middleIndex + offset) % points.length];
+    const sample = isInDenseRange(point) ? residual.sample(point) : NaN;
+    if (!Number.isFinite(sample) || (sample === 0 && offset % stride !== 0)) continue;
+    const pointClass = residual.classifyPoint(point);
+    if (pointClass === 'non-root') return pointClass;
+    if (pointClass === 'root') rootCount += 1;
   }
-  return rootCount > 1;
+  return rootCount > 1 ? 'root' : 'undefined';
 }
 
-function classifyNeighbours(residual: Residual, x: number): string[] {
-  const radius = x === 0 ? ZERO_NEIGHBOUR : NEIGHBOURHOOD_RADIUS * x;
-  return [x - radius, x + radius].map(residual.classifyPoint);
-}
-
-/** True if a whole interval of roots ends at `x`, as 0 does for |x| = x. */
-function isIntervalEnd(residual: Residual, x: number): boolean {
-  const neighbours = classifyNeighbours(residual, x);
-  return neighbours.includes('root') && neighbours.includes('non-root');
-}
-
-/** The roots among 0, `breakpoints` and `bounds`, which a scan cannot bracket or find exactly. */
+/** The roots among `breakpoints` and `bounds`, which a scan cannot bracket or find exactly. */
 function findExactRoots(residual: Residual, breakpoints: number[], bounds: number[]): number[] {
-  const isRoot = (x: number): boolean => Number.isFinite(x) && residual.classifyPoint(x) === 'root';
-  const rootsOnBounds = bounds.filter(
-    bound => isRoot(bound) && !classifyNeighbours(residual, bound).includes('root'),
-  );
-  return sortDistinct([...[0, ...breakpoints].filter(isRoot), ...rootsOnBounds]);
+  return [
+    ...breakpoints.filter(point => residual.classifyPoint(point) === 'root'),
+    ...bounds.filter(bound => Number.isFinite(bound) && isIsolatedRoot(residual, bound)),
+  ];
 }
 
 /** Neighbouring roots are one root if the equation holds within rounding between them. */
@@ -59,11 +57,13 @@ function mergeRoots(residual: Residual, exactRoots: number[], scannedRoots: numb
   const roots: number[] = [];
   for (const root of sortDistinct([...exactRoots, ...scannedRoots])) {
     const previous = roots[roots.length - 1];
+    const isExact = exactRoots.includes(root);
     const isDistinct =
       roots.length === 0 ||
+      (isExact && exactRoots.includes(previous)) ||
       residual.classifyPoint(previous + INTERIOR_FRACTION * (root - previous)) !== 'root';
     if (isDistinct) roots.push(root);
-    else if (exactRoots.includes(root) && previous !== 0) roots[roots.length - 1] = root;
+    else if (isExact) roots[roots.length - 1] = root;
   }
   return roots;
 }
@@ -71,9 +71,13 @@ function mergeRoots(residual: Residual, exactRoots: number[], scannedRoots: numb
 /** Searches the range of `problem`. `bounds` are the unknown's own, which may be narrower. */
 export function searchRoots(problem: Problem, bounds: number[]): SearchOutcome {
   const residual = compileResidual(problem);
-  const breakpoints = findBreakpoints(problem);
+  const breakpoints = sortDistinct([0, ...findBreakpoints(problem)]);
   const points = createGrid(problem, breakpoints);
-  if (isIdentity(residual, points)) return 'indeterminate';
+
+  const intervals = splitGrid(points, breakpoints);
+  const classes = intervals.map(interval => classifyInterval(residual, interval));
+  const rootIntervals = intervals.filter((_, index) => classes[index] === 'root');
+  if (rootIntervals.length > 0 && !classes.includes('non-root')) return 'indeterminate';
 
   const { features, isComplete } =
     listPhases(problem).length > 0
@@ -84,11 +88,15 @@ export function searchRoots(problem: Problem, bounds: number[]): SearchOutcome {
     .flatMap(localPoints => scanGrid(residual, localPoints));
   const scannedRoots = [...features, ...nearbyFeatures]
     .filter(feature => feature.kind === 'root')
-    .map(feature => feature.x);
+    .map(feature => feature.x)
+    .filter(
+      x => !rootIntervals.some(interval => x >= interval[0] && x <= interval[interval.length - 1]),
+    );
+  const representatives = rootIntervals.map(interval => interval[Math.floor(interval.length / 2)]);
 
   const exactRoots = findExactRoots(residual, breakpoints, bounds);
   return {
-    roots: mergeRoots(residual, exactRoots, scannedRoots),
-    isTruncated: !isComplete || exactRoots.some(root => isIntervalEnd(residual, root)),
+    roots: mergeRoots(residual, exactRoots, [...scannedRoots, ...representatives]),
+    isTruncated: !isComplete || rootIntervals.length > 0,
   };
 }

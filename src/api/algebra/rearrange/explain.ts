@@ -1,8 +1,11 @@
 import { type Expression, memoize } from '../../expression';
+import { createScope } from '../estimate/estimateExpression';
 import { sortDistinct } from '../selectRoots';
 import { type Derivation, findSolution } from '../solve';
+import { findKnownFailure } from '../symbolic/failures';
 import { getPlan, type Plan } from '../symbolic/plan';
 import type { Contradiction } from '../symbolic/types';
+import { createResidual } from '../tree';
 import type { EquationRequest } from '../types';
 import { choosePeriodIndexSymbol, type Pattern, rearrangePattern } from './rearrangePattern';
 import type { DisplayHints } from './types';
@@ -65,11 +68,15 @@ export function explainSolution(
   request: Omit<EquationRequest, 'equation'>,
   hints: DisplayHints,
 ): Explanation {
-  const plan = getPlan(hints.equation, request.unknown);
-  if (!plan) return { rearrangements: [], periodIndex: null, contradictions: [] };
-  const { derivations, contradictions } = findSolution({ ...request, equation: hints.equation });
-  if (plan.steps.length === 0) return { rearrangements: [], periodIndex: null, contradictions };
+  const { equation } = hints;
+  const { unknown, values = {} } = request;
+  const plan = getPlan(equation, unknown);
+  if (!plan?.steps.length) {
+    const failure = findKnownFailure(createResidual(equation), unknown, createScope(values));
+    return { rearrangements: [], periodIndex: null, contradictions: failure?.contradictions ?? [] };
+  }
 
+  const { derivations, contradictions } = findSolution({ ...request, equation });
   const repeatingStep = findRepeatingStep(derivations);
   const patterns = derivations.map(({ branches }) =>
     branches.map(({ template, sign, periodIndex }, index) => ({
@@ -78,7 +85,6 @@ export function explainSolution(
       periodIndex: index === repeatingStep ? undefined : periodIndex,
     })),
   );
-  const { values = {} } = request;
   const negativeSymbols = Object.keys(values).filter(symbol => values[symbol] < 0);
   const rearrangements = mergeSignedPatterns(patterns)
     .map(pattern => JSON.stringify({ pattern, negativeSymbols }))

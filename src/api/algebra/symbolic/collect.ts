@@ -114,10 +114,10 @@ function collectPolynomial(form: KernelForm, target: Expression): Step[] | undef
   const sidePower = form.term.factors.some(isKernelSquareRoot) ? 2 : 1;
   const [left, right] = [form.term, readTerm(target)].map(side => raiseTerm(side, sidePower));
   const summandsByDegree = groupByDegree(addTerms([left, negateTerm(right)]));
-  // An expression that cancels completely is left to the numeric test for an identity.
-  if (!summandsByDegree?.size) return undefined;
+  const degrees = Array.from(summandsByDegree?.keys() ?? []);
+  // If the kernel cancels out, the numeric search tells an identity from a contradiction.
+  if (!summandsByDegree || degrees.every(degree => degree === 0)) return undefined;
 
-  const degrees = Array.from(summandsByDegree.keys());
   const minDegree = Math.min(...degrees);
   const power = degrees.map(degree => degree - minDegree).reduce(getGreatestCommonDivisor) || 1;
   if (Math.max(...degrees) > minDegree + 2 * power) return undefined;

@@ -8,7 +8,7 @@ export interface NamedCall {
   power?: number;
 }
 
-const FUNCTIONS_WITH_INLINE_POWER = ['sin', 'cos', 'tan'];
+export const TRIGONOMETRIC_FUNCTIONS = ['sin', 'cos', 'tan'];
 
 export function findNamedCall(expression: Expression): NamedCall | undefined {
   if (expression.type === 'call') {
@@ -20,7 +20,7 @@ export function findNamedCall(expression: Expression): NamedCall | undefined {
   if (right.type !== 'number' || !Number.isSafeInteger(right.value) || right.value < 2)
     return undefined;
   const call = left.type === 'call' ? findNamedCall(left) : undefined;
-  return call && FUNCTIONS_WITH_INLINE_POWER.includes(call.name)
+  return call && TRIGONOMETRIC_FUNCTIONS.includes(call.name)
     ? { ...call, power: right.value }
     : undefined;
 }

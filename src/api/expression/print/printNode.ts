@@ -13,7 +13,12 @@ import {
   printNumber,
   requirePrecedence,
 } from './fragment';
-import { findLiteralFraction, findNamedCall, type NamedCall } from './patterns';
+import {
+  findLiteralFraction,
+  findNamedCall,
+  type NamedCall,
+  TRIGONOMETRIC_FUNCTIONS,
+} from './patterns';
 import { combineSigns, splitSign } from './signs';
 
 type Binary = Extract<Expression, { type: 'binary' }>;
@@ -155,7 +160,10 @@ function printNamedCall(
 ): Fragment {
   const { notation } = context;
   const fragment = printNode(argument, context);
-  const isMonomial = listFactors(argument).every(
+  // Textbooks leave a product bare only as an angle: sin ωt, but arcsin(mNλ).
+  const isMonomial = (
+    TRIGONOMETRIC_FUNCTIONS.includes(name) ? listFactors(argument) : [argument]
+  ).every(
     (factor, index) => isLetter(factor, context) || (index === 0 && factor.type === 'number'),
   );
   const isBare = isMonomial && !isFollowed && fragment.precedence >= PRECEDENCE.product;

@@ -1,0 +1,44 @@
+/** Estimates the typeset width of an expression in digit widths, without printing it. */
+import type { Expression, PrintOptions } from '../expression';
+
+/** A binary operator with its spacing. */
+export const OPERATOR_WIDTH = 2.5;
+
+const SYMBOL_WIDTH = 1.8;
+/** The brackets of a substituted value, less what its narrow decimal point saves. */
+const BRACKETS_WIDTH = 1;
+const RADICAL_WIDTH = 2;
+const SCRIPT_SCALE = 0.75;
+
+function measureNumber(value: number, { formatNumber }: Required<PrintOptions>): number {
+  const text = formatNumber(Math.abs(value));
+  // "× 10" replaces the "e".
+  return text.length + (value < 0 ? SYMBOL_WIDTH : 0) + (text.includes('e') ? OPERATOR_WIDTH : 0);
+}
+
+export function measureWidth(expression: Expression, options: Required<PrintOptions>): number {
+  switch (expression.type) {
+    case 'number':
+      return measureNumber(expression.value, options);
+    case 'constant':
+      return SYMBOL_WIDTH;
+    case 'symbol': {
+      const value = options.values[expression.name];
+      return value === undefined ? SYMBOL_WIDTH : measureNumber(value, options) + BRACKETS_WIDTH;
+    }
+    case 'negation':
+      return SYMBOL_WIDTH + measureWidth(expression.operand, options);
+    case 'call': {
+      const width = measureWidth(expression.argument, options);
+      if (expression.name === 'exp') return 1 + SCRIPT_SCALE * width;
+      return width + (expression.name === 'sqrt' ? RADICAL_WIDTH : expression.name.length + 1);
+    }
+    case 'binary': {
+      const left = measureWidth(expression.left, options);
+      const right = measureWidth(expression.right, options);
+      if (expression.operator === '/') return Math.max(left, right);
+      if (expression.operator === '^') return left + SCRIPT_SCALE * right;
+      return left + right + (expression.operator === '*' ? 0 : OPERATOR_WIDTH);
+    }
+  }
+}

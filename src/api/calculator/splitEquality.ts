@@ -1,0 +1,82 @@
+/** Splits a side that is too wide for a phone at its terms and factors. */
+import { createProduct, hasOperator, isSum, listOperands } from '../algebra';
+import { type Expression, PLUS_MINUS_SYMBOL, type PrintOptions } from '../expression';
+import { measureWidth } from './expressionWidth';
+import { printExpressionLine } from './mathLines';
+import { INDENT_WIDTH, MAX_LINE_WIDTH, type Operator, type Piece } from './wrapLines';
+
+type Options = Required<PrintOptions>;
+
+function listFactors(expression: Expression): Expression[] {
+  return hasOperator(expression, '*')
+    ? listOperands(expression).flatMap(listFactors)
+    : [expression];
+}
+
+/** Groups the factors of `product` into products that each fit a line. */
+function splitProduct(product: Expression, options: Options): Expression[] {
+  const groups: Expression[][] = [[]];
+  let groupWidth = 0;
+  for (const factor of listFactors(product)) {
+    const width = measureWidth(factor, options);
+    // A sign or a coefficient stays with the factor that follows it.
+    if (INDENT_WIDTH + groupWidth + width > MAX_LINE_WIDTH && groupWidth > INDENT_WIDTH) {
+      groups.push([]);
+      groupWidth = 0;
+    }
+    groups[groups.length - 1].push(factor);
+    groupWidth += width;
+  }
+  return groups.map(createProduct);
+}
+
+/** Factors whose product is `term`. A wide fraction becomes several fractions. */
+function splitTerm(term: Expression, options: Options): Expression[] {
+  if (measureWidth(term, options) <= MAX_LINE_WIDTH) return [term];
+  if (term.type === 'negation') {
+    const [first, ...rest] = splitTerm(term.operand, options);
+    return [{ ...term, operand: first }, ...rest];
+  }
+  if (!hasOperator(term, '/')) return splitProduct(term, options);
+  const upper = splitProduct(term.left, options);
+  const lower = splitProduct(term.right, options);
+  return Array.from({ length: Math.max(upper.length, lower.length) }, (_, index) => {
+    const left = upper[index] ?? createProduct([]);
+    return index < lower.length ? { ...term, left, right: lower[index] } : left;
+  });
+}
+
+function printPiece(operator: Operator, expression: Expression, options: Options): Piece {
+  const line = printExpressionLine(expression, options);
+  return { operator, line, width: measureWidth(expression, options) };
+}
+
+/** A term or a factor takes brackets if it is a sum, or has its own sign after an operator. */
+function printOperand(operator: Operator, operand: Expression, options: Options): Piece {
+  const piece = printPiece(operator, operand, options);
+  const { latex, text } = piece.line;
+  if (!isSum(operand) && (operator === '=' || !/^[−±∓]/.test(text))) return piece;
+  return { ...piece, line: { latex: `\\left(${latex}\\right)`, text: `(${text})` } };
+}
+
+function splitSummand(operator: Operator, summand: Expression, options: Options): Piece[] {
+  const [sign] = listOperands(summand);
+  const isPlusMinus = sign?.type === 'symbol' && sign.name === PLUS_MINUS_SYMBOL;
+  if (operator === '+' && isPlusMinus && hasOperator(summand, '*')) {
+    return splitSummand('±', summand.right, options);
+  }
+  return splitTerm(summand, options).map((factor, index) =>
+    printOperand(index === 0 ? operator : '*', factor, options),
+  );
+}
+
+function splitSide(side: Expression, options: Options): Piece[] {
+  if (measureWidth(side, options) <= MAX_LINE_WIDTH) return [printPiece('=', side, options)];
+  if (!isSum(side)) return splitSummand('=', side, options);
+  return [...splitSide(side.left, options), ...splitSummand(side.operator, side.right, options)];
+}
+
+/** The pieces of the equality of `sides`. */
+export function splitEquality(sides: readonly Expression[], options: Options): Piece[] {
+  return sides.flatMap(side => splitSide(side, options));
+}
