@@ -1,0 +1,84 @@
+import { estimateBitLength } from '../exact/integers';
+import { RefusalException } from '../refusal';
+import {
+  differentiatePolynomial,
+  divideExactly,
+  getDegree,
+  getLeadingCoefficient,
+  getPrimitivePart,
+  getPseudoRemainder,
+  type Polynomial,
+  scalePolynomial,
+  trimLeadingZeros,
+} from './polynomial';
+
+const PRIME = 2147483629n;
+const MAX_SUBRESULTANT_BIT_LENGTH = 32768;
+
+function reduceModuloPrime(polynomial: Polynomial): Polynomial {
+  return trimLeadingZeros(polynomial.map(coefficient => coefficient % PRIME));
+}
+
+/** A sufficient condition for being coprime, which needs only small integers. */
+function isCoprimeModuloPrime(left: Polynomial, right: Polynomial): boolean {
+  let dividend = reduceModuloPrime(left);
+  let divisor = reduceModuloPrime(right);
+  if (dividend.length < left.length) return false;
+  while (getDegree(divisor) > 0) {
+    [dividend, divisor] = [divisor, reduceModuloPrime(getPseudoRemainder(dividend, divisor))];
+  }
+  return getDegree(divisor) === 0;
+}
+
+/** The primitive gcd of two non-zero polynomials, by the subresultant remainder sequence. */
+export function findPolynomialGcd(left: Polynomial, right: Polynomial): Polynomial {
+  if (left.length < right.length) return findPolynomialGcd(right, left);
+  if (getDegree(right) === 0 || isCoprimeModuloPrime(left, right)) return [1n];
+
+  let dividend = left;
+  let divisor = right;
+  let leading = 1n;
+  let subresultant = 1n;
+  let remainder = getPseudoRemainder(dividend, divisor);
+  while (remainder.length > 0) {
+    const degreeGap = BigInt(dividend.length - divisor.length);
+    dividend = divisor;
+    divisor = divideExactly(remainder, [leading * subresultant ** degreeGap]);
+    if (Math.max(...divisor.map(estimateBitLength)) > MAX_SUBRESULTANT_BIT_LENGTH) {
+      throw new RefusalException('too-many-digits');
+    }
+    leading = getLeadingCoefficient(dividend);
+    subresultant = (subresultant * leading ** degreeGap) / subresultant ** degreeGap;
+    remainder = getPseudoRemainder(dividend, divisor);
+  }
+  // Rescaling to the leading coefficient of `left` removes most of the content without a gcd.
+  const multiple = scalePolynomial(divisor, getLeadingCoefficient(left));
+  return getPrimitivePart(divideExactly(multiple, [getLeadingCoefficient(divisor)]));
+}
+
+/** Removes from `polynomial` every root of `excluded`, whatever its multiplicity. */
+export function removeCommonRoots(polynomial: Polynomial, excluded: Polynomial): Polynomial {
+  const commonFactor = findPolynomialGcd(polynomial, excluded);
+  if (getDegree(commonFactor) === 0) return polynomial;
+  return removeCommonRoots(divideExactly(polynomial, commonFactor), commonFactor);
+}
+
+/**
+ * Musser's square-free factorisation. The factor at index i has, as simple roots, the roots of
+ * multiplicity i + 1.
+ *
+ * @example factorizeSquareFree(x³ − x²) // [x − 1, x]
+ */
+export function factorizeSquareFree(polynomial: Polynomial): Polynomial[] {
+  if (getDegree(polynomial) < 1) return [];
+  const factors: Polynomial[] = [];
+  let repeatedPart = findPolynomialGcd(polynomial, differentiatePolynomial(polynomial));
+  let distinctPart = divideExactly(polynomial, repeatedPart);
+  while (getDegree(distinctPart) > 0) {
+    const nextDistinctPart = findPolynomialGcd(distinctPart, repeatedPart);
+    factors.push(getPrimitivePart(divideExactly(distinctPart, nextDistinctPart)));
+    repeatedPart = divideExactly(repeatedPart, nextDistinctPart);
+    distinctPart = nextDistinctPart;
+  }
+  return factors;
+}
