@@ -4,7 +4,8 @@ import { getSearchIndex, WORD_FIELDS } from './searchIndex';
 const CORRECTABLE_TERM = /^[a-z]{4,20}$/;
 const MIN_TWO_EDIT_TERM_LENGTH = 7;
 const MIN_COMPOUND_PART_LENGTH = 3;
-const INTACT_PREFIX_LENGTH = 5;
+const MIN_PREFIX_LENGTH = 5;
+const IGNORED_SUFFIX_LENGTH = 3;
 
 /** The index measures Levenshtein distance, where a transposition would count as two edits. */
 function listTranspositions(term: string): string[] {
@@ -18,11 +19,9 @@ function listTranspositions(term: string): string[] {
 function listCorrectionQueries(term: string): Query[] {
   const oneEditQuery = { queries: [{ queries: [term], fuzzy: 1 }, ...listTranspositions(term)] };
   if (term.length < MIN_TWO_EDIT_TERM_LENGTH) return [oneEditQuery];
-  return [
-    oneEditQuery,
-    { queries: [term], fuzzy: 2 },
-    { queries: [term.slice(0, INTACT_PREFIX_LENGTH)], prefix: true },
-  ];
+  // An unfinished word with a typo near its end is many edits from the whole word.
+  const prefix = term.slice(0, Math.max(MIN_PREFIX_LENGTH, term.length - IGNORED_SUFFIX_LENGTH));
+  return [oneEditQuery, { queries: [prefix], prefix: true }, { queries: [term], fuzzy: 2 }];
 }
 
 function findMostFrequent(words: readonly string[]): string | undefined {

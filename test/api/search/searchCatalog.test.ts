@@ -85,6 +85,7 @@ describe.each([
       ['centripedal froce', 'formula', 'centripetal-force'],
       ['bernouli', 'formula', 'bernoullis-equation'],
       ['swarzschild radius', 'formula', 'schwarzschild-radius'],
+      ['average accelar', 'formula', 'average-acceleration'],
       ['flourine', 'element', 'F'],
     ],
   ],
