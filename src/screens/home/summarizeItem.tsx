@@ -10,6 +10,8 @@ import {
   type ItemReference,
 } from '../../api/catalog';
 import type { DecimalSeparator } from '../../api/expression';
+import { BodyPicture } from '../../components/catalog/BodyPicture';
+import { describeBody } from '../../components/catalog/describeBody';
 import { formatConstantValue } from '../../components/catalog/formatConstant';
 import { getSubtopicTitle } from '../../components/catalog/topics';
 import { Badge } from '../../components/layout/Badge';
@@ -60,8 +62,8 @@ const SUMMARIZERS: Record<
     return (
       body && {
         title: body.name,
-        caption: body.type,
-        picture: <Badge accent="orange" icon="orbit" />,
+        caption: describeBody(body),
+        picture: <BodyPicture bodyId={id} />,
       }
     );
   },
@@ -79,7 +81,7 @@ const SUMMARIZERS: Record<
     const unit = findUnit(id);
     return (
       unit && {
-        title: unit.name,
+        title: unit.name[0].toUpperCase() + unit.name.slice(1),
         caption: unit.label,
         picture: <Badge accent="teal" icon="swap-horizontal" />,
       }

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/theme/AppText';
+import { spacing } from '../../components/theme/tokens';
+
+export function Footnote({ text }: { text: string }): ReactElement {
+  return (
+    <AppText variant="caption" color="onSurfaceVariant" style={styles.footnote}>
+      {text}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  footnote: { paddingHorizontal: spacing.xs, paddingTop: spacing.md },
+});
