@@ -1,7 +1,6 @@
 export { explainSolution } from './rearrange/explain';
 export type { Explanation } from './rearrange/explain';
 export type { DisplayHints } from './rearrange/types';
-export { MAX_ROOT_COUNT } from './selectRoots';
 export { solveForVariable, solveParsedEquation } from './solve';
 export { canSolveSymbolically } from './symbolic/plan';
 export type { Contradiction } from './symbolic/types';

@@ -20,6 +20,12 @@ test.each([
   ['one root at 0 where terms of size 1 cancel', '4^x - 3*2^x + 2 = 0', [0, 1]],
   ['three close roots', '(x - 1)*(x - 1.001)*(x - 1.002)*exp(x) = 0', [1, 1.001, 1.002]],
   ['a root beside a pole', '1/(x - 1) + ln(x) = 1e10', [1.0000000001]],
+  [
+    'a root beside a pole without a closed form',
+    'log(x)/(sqrt(x) - pi + x) = sqrt(pi/x)',
+    [1.971075373322893],
+  ],
+  ['the zero of a logarithm', 'ln(x*exp(x)) = 0', [0.5671432904097838]],
   ['a domain of one point', 'sqrt(x - 1) + sqrt(1 - x) = 0', [1]],
   ['negative cube roots', 'x^(1/3) = x', [-1, 0, 1]],
   ['no root where the equation underflows', 'x*exp(-x^2) = 0', [0]],
@@ -38,6 +44,13 @@ test('finds two close roots beside a bound', () => {
   const { roots } = solveForX('sin(x)*cos(x) = cos(0.0002)/2', 0, PI / 4 + 0.001);
   expectRoots(roots, [PI / 4 - 0.0001, PI / 4 + 0.0001], 1e-10);
 });
+
+test.each(['exp(10*x) = tan(x) - 1', 'exp(1000*x) = tan(x) - 1'])(
+  'finds the root of %s, where one side is below the rounding of the other',
+  text => {
+    expectRoots(solveForX(text, -7, -5).roots, [(-7 * PI) / 4]);
+  },
+);
 
 test('finds a double root on a bound', () => {
   expect(solveForX('sin(x) + cos(x) = sqrt(2)', 0, PI / 4).roots).toEqual([PI / 4]);

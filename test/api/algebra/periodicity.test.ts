@@ -55,3 +55,9 @@ test('finds the first root of a growing oscillation after thousands of periods',
   expect(roots[0]).toBeGreaterThan(100000);
   expect(roots[0]).toBeLessThan(100000 + 2 * PI);
 });
+
+test('finds a root beside a pole when there are dozens of poles', () => {
+  const equation = '3*exp(x)/cos(x^2) = tan(x)';
+  const { roots } = solveForVariable({ equation, unknown: 'x', min: -10, max: 10 });
+  expect(roots).toContainEqual(expect.closeTo(-6.74981984345334, 10));
+});

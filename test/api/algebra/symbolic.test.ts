@@ -39,6 +39,7 @@ test.each([
   ['x = sin(2*a)', { a: PI / 2 }, 0],
   ['x = sqrt(a - b - c)', { a: 0.3, b: 0.1, c: 0.2 }, 0],
   ['x = acos(3*a/b)', { a: 0.1, b: 0.3 }, 0],
+  ['x = 10*log(3*a/b)', { a: 0.1, b: 0.3 }, 0],
   ['x = -a*b', { a: 0, b: 2 }, 0],
   ['x = a - b', { a: 6.7e-34, b: 1e-35 }, 6.6e-34],
 ])('%s with %j has no rounding residue', (equation, values, root) => {

@@ -75,9 +75,10 @@ export function negateEstimate(operand: Estimate): Estimate {
 
 export function addEstimates(left: Estimate, right: Estimate): Estimate {
   const high = left.value + right.value;
-  if (high === 0 && (left === UNDERFLOW || right === UNDERFLOW)) return UNDERFLOW;
+  const error = left.error + right.error;
+  if (high === 0 && error === 0 && (left === UNDERFLOW || right === UNDERFLOW)) return UNDERFLOW;
   const low = getSumRemainder(left.value, right.value, high) + left.low + right.low;
-  const sum = createEstimate(high, low, left.error + right.error);
+  const sum = createEstimate(high, low, error);
   return cancelResidue(sum, max(abs(left.value), abs(right.value)));
 }
 

@@ -56,7 +56,11 @@ function estimateLogarithm(
 ): Estimate {
   if (value <= 0) return value === 0 ? UNDEFINED : NOT_REAL;
   const naturalError = error < value ? -Math.log1p(-error / value) : Infinity;
-  return createRounded(getLogarithm(value), (slopeAtOne * low) / value, slopeAtOne * naturalError);
+  const correction = (slopeAtOne * low) / value;
+  return cancelResidue(
+    createRounded(getLogarithm(value), correction, slopeAtOne * naturalError),
+    1,
+  );
 }
 
 function estimateSinusoid(angle: Estimate, value: number, slope: number): Estimate {

@@ -38,20 +38,20 @@ export function createUniformGrid(start: number, end: number, cellCount: number)
   return [...listIntegers(0, cellCount - 1).map(index => start + index * cellWidth), end];
 }
 
+/** `centre`, and points that close in on it from both sides. */
+export function createCluster(centre: number): number[] {
+  const ratios = SINGULARITY_OFFSETS.flatMap(offset => [1 - offset, 1 + offset]);
+  return [centre, ...ratios.map(ratio => centre * ratio)];
+}
+
 /** A signed logarithmic grid over the bounds, with clusters of points at them and `breakpoints`. */
 export function createGrid({ min, max }: Problem, breakpoints: readonly number[]): number[] {
   logarithmicGrid ??= createLogarithmicGrid();
+  const isBounded = Number.isFinite(min) && Number.isFinite(max);
   const points = logarithmicGrid.concat(
-    Number.isFinite(min) && Number.isFinite(max)
-      ? createUniformGrid(min, max, UNIFORM_CELL_COUNT)
-      : [],
+    isBounded ? createUniformGrid(min, max, UNIFORM_CELL_COUNT) : [],
+    [min, max, ...breakpoints].filter(x => x !== 0 && Number.isFinite(x)).flatMap(createCluster),
   );
-  for (const centre of [min, max, ...breakpoints].filter(x => x !== 0 && Number.isFinite(x))) {
-    points.push(centre);
-    for (const offset of SINGULARITY_OFFSETS) {
-      points.push(centre * (1 - offset), centre * (1 + offset));
-    }
-  }
   // A typed array sorts numerically without calling a comparator.
   const sortedPoints = new Float64Array(points).sort();
   const grid: number[] = [];

@@ -1,20 +1,22 @@
 /** Subdivides the cells of a grid in which a trigonometric function turns too far to be sampled. */
-import { compileExpression } from '../../expression';
+import { compileExpression, type RealFunction } from '../../expression';
 import { hasRootsAccumulatingAtZero, listPhases } from '../periodicity';
 import { isWithinBounds, MAX_ROOT_COUNT, sortDistinct } from '../selectRoots';
 import type { Problem } from '../types';
-import { createUniformGrid } from './grid';
+import { findBreakpoints } from './breakpoints';
+import { createCluster, createUniformGrid } from './grid';
 import type { Residual } from './residual';
-import { type Feature, scanGrid } from './scan';
+import { type Feature, listRoots, scanGrid } from './scan';
 
 const { abs, ceil, max, min } = Math;
 
 const MAX_PHASE_STEP = Math.PI / 6;
 /** A cell with a larger phase change is halved before it is sampled. */
 const MAX_SAMPLED_PHASE_CHANGE = 8 * Math.PI;
-/** Beyond this phase, a double has too few digits left to tell neighbouring roots apart. */
-const MAX_PHASE = 1e10;
-const MAX_CELL_COUNT = 400;
+/** Beyond this phase, a double has too few digits left to confirm a root. */
+const MAX_PHASE = 1e7;
+const MAX_CELL_COUNT = 200;
+const DISTINCT_ROOT_DIGITS = 10;
 
 interface Cell {
   start: number;
@@ -24,7 +26,7 @@ interface Cell {
 
 export interface ScanOutcome {
   features: Feature[];
-  /** False if the limit on cells ended the search. */
+  /** False if cells were left unsearched. */
   isComplete: boolean;
 }
 
@@ -68,11 +70,15 @@ function partitionGrid(
 }
 
 /** A uniform grid with one more point beyond each end, so that a root on an end is bracketed. */
-function createCellGrid({ start, end, phaseChange }: Cell, problem: Problem): number[] {
+function createCellGrid({ start, end, phaseChange }: Cell): number[] {
   const cellCount = max(ceil(phaseChange / MAX_PHASE_STEP), 2);
   const step = (end - start) / cellCount;
-  const points = [start - step, ...createUniformGrid(start, end, cellCount), end + step];
-  return points.filter(point => isWithinBounds(point, problem));
+  return createUniformGrid(start - step, end + step, cellCount + 2);
+}
+
+/** The grids of neighbouring cells overlap, so a root can be found twice. */
+function countDistinct(roots: readonly number[]): number {
+  return new Set(roots.map(root => root.toPrecision(DISTINCT_ROOT_DIGITS))).size;
 }
 
 /** Scans `points`, visiting oscillating cells in listing order until enough roots are found. */
@@ -80,39 +86,47 @@ export function scanOscillatingGrid(
   residual: Residual,
   points: readonly number[],
   problem: Problem,
+  hasOmittedBreakpoints: boolean,
 ): ScanOutcome {
   const { unknown, values } = problem;
   const phases = listPhases(problem).map(phase => compileExpression(phase, unknown, values));
-  const createCell = (start: number, end: number): Cell => {
-    return { start, end, phaseChange: listPhaseChanges(phases, [start, end])[0] };
-  };
   const { smoothSegments, oscillatingCells: pendingCells } = partitionGrid(phases, points);
   const features = smoothSegments.flatMap(segment => scanGrid(residual, segment));
 
   const direction = hasRootsAccumulatingAtZero(problem) ? -1 : 1;
   const getRank = (x: number): number => direction * abs(x);
   const getCellRank = (cell: Cell): number => min(getRank(cell.start), getRank(cell.end));
-  const countRootsBefore = (cell: Cell): number => {
-    const rank = getCellRank(cell);
-    const roots = features.filter(({ kind, x }) => kind === 'root' && getRank(x) < rank);
-    return sortDistinct(roots.map(root => root.x)).length;
-  };
+
+  function enqueueCell(start: number, end: number): void {
+    const cell = { start, end, phaseChange: listPhaseChanges(phases, [start, end])[0] };
+    const nextIndex = pendingCells.findIndex(other => getCellRank(other) > getCellRank(cell));
+    pendingCells.splice(nextIndex < 0 ? pendingCells.length : nextIndex, 0, cell);
+  }
+
+  function scanCell(cell: Cell): Feature[] {
+    const grid = createCellGrid(cell);
+    if (hasOmittedBreakpoints && grid.some(point => Number.isFinite(residual.evaluate(point)))) {
+      const breakpoints = findBreakpoints({ ...problem, min: cell.start, max: cell.end });
+      grid.push(...breakpoints.flatMap(createCluster));
+    }
+    const boundedGrid = sortDistinct(grid).filter(point => isWithinBounds(point, problem));
+    return scanGrid(residual, boundedGrid);
+  }
 
   pendingCells.sort((left, right) => getCellRank(left) - getCellRank(right));
   for (let cellCount = 0; cellCount < MAX_CELL_COUNT; cellCount += 1) {
     const cell = pendingCells.shift();
-    if (!cell || (features.length > MAX_ROOT_COUNT && countRootsBefore(cell) > MAX_ROOT_COUNT)) {
-      return { features, isComplete: true };
-    }
-    if (cell.phaseChange === Infinity || residual.excludesRoot(cell.start, cell.end)) continue;
-    if (cell.phaseChange <= MAX_SAMPLED_PHASE_CHANGE) {
-      features.push(...scanGrid(residual, createCellGrid(cell, problem)));
-      continue;
-    }
-    const middle = (cell.start + cell.end) / 2;
-    for (const half of [createCell(cell.start, middle), createCell(middle, cell.end)]) {
-      const nextIndex = pendingCells.findIndex(other => getCellRank(other) > getCellRank(half));
-      pendingCells.splice(nextIndex < 0 ? pendingCells.length : nextIndex, 0, half);
+    if (!cell) return { features, isComplete: true };
+    const earlierRoots = listRoots(features).filter(root => getRank(root) < getCellRank(cell));
+    if (earlierRoots.length > MAX_ROOT_COUNT && countDistinct(earlierRoots) > MAX_ROOT_COUNT) break;
+
+    const { start, end, phaseChange } = cell;
+    if (phaseChange === Infinity || residual.excludesRoot(start, end)) continue;
+    if (phaseChange <= MAX_SAMPLED_PHASE_CHANGE) {
+      features.push(...scanCell(cell));
+    } else {
+      enqueueCell(start, (start + end) / 2);
+      enqueueCell((start + end) / 2, end);
     }
   }
   return { features, isComplete: false };

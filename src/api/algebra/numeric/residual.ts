@@ -18,6 +18,7 @@ const SAMPLE_TOLERANCE = 4 * Number.EPSILON;
 
 /** A residual must exceed its error bound by this factor for the point to be a clear non-root. */
 const NON_ROOT_MARGIN = 32;
+const CONVERGENCE_RATIO = 1e-6;
 /** The relative distance at which the surroundings of a root are tested. */
 const NEIGHBOURHOOD_RADIUS = 0.01;
 
@@ -89,12 +90,18 @@ export function compileResidual(problem: Problem): Residual {
  * `end`, or close by. An asymptote also holds within rounding, but not at an isolated point.
  */
 export function isIsolatedRoot(
-  { classifyPoint }: Residual,
+  { classifyPoint, evaluate }: Residual,
   x: number,
   start = x,
   end = x,
 ): boolean {
-  if (classifyPoint(x) !== 'root') return false;
+  const pointClass = classifyPoint(x);
+  // Beside a pole the error bound is as large as the residual too, but the residual does not fall.
+  const hasConverged =
+    pointClass === 'near-root' &&
+    abs(evaluate(x)) < CONVERGENCE_RATIO * Math.min(abs(evaluate(start)), abs(evaluate(end)));
+  if (pointClass !== 'root' && !hasConverged) return false;
+
   const classifySide = (limit: number, neighbour: number): PointClass =>
     classifyPoint(limit) === 'non-root' ? 'non-root' : classifyPoint(neighbour);
   const radius = NEIGHBOURHOOD_RADIUS * abs(x);

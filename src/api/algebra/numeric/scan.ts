@@ -96,3 +96,7 @@ export function scanGrid(residual: Residual, points: readonly number[]): Feature
   }
   return features;
 }
+
+export function listRoots(features: readonly Feature[]): number[] {
+  return features.filter(feature => feature.kind === 'root').map(feature => feature.x);
+}

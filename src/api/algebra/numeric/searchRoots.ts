@@ -5,11 +5,11 @@
 import { listPhases } from '../periodicity';
 import { sortDistinct } from '../selectRoots';
 import type { Problem } from '../types';
-import { findBreakpoints } from './breakpoints';
+import { findBreakpoints, MAX_BREAKPOINT_COUNT } from './breakpoints';
 import { createGrid, createLocalGrids, isInDenseRange } from './grid';
 import { scanOscillatingGrid } from './oscillation';
 import { compileResidual, isIsolatedRoot, type PointClass, type Residual } from './residual';
-import { scanGrid } from './scan';
+import { listRoots, scanGrid } from './scan';
 
 const INTERVAL_SAMPLE_COUNT = 16;
 /** An irrational fraction, so that a point between two roots is not a third root by symmetry. */
@@ -81,17 +81,16 @@ export function searchRoots(problem: Problem, bounds: number[]): SearchOutcome {
 
   const { features, isComplete } =
     listPhases(problem).length > 0
-      ? scanOscillatingGrid(residual, points, problem)
+      ? scanOscillatingGrid(residual, points, problem, breakpoints.length >= MAX_BREAKPOINT_COUNT)
       : { features: scanGrid(residual, points), isComplete: true };
   const nearbyFeatures = features
     .flatMap(createLocalGrids)
     .flatMap(localPoints => scanGrid(residual, localPoints));
-  const scannedRoots = [...features, ...nearbyFeatures]
-    .filter(feature => feature.kind === 'root')
-    .map(feature => feature.x)
-    .filter(
-      x => !rootIntervals.some(interval => x >= interval[0] && x <= interval[interval.length - 1]),
-    );
+  const isInRootInterval = (x: number): boolean =>
+    rootIntervals.some(interval => x >= interval[0] && x <= interval[interval.length - 1]);
+  const scannedRoots = listRoots([...features, ...nearbyFeatures]).filter(
+    x => !isInRootInterval(x),
+  );
   const representatives = rootIntervals.map(interval => interval[Math.floor(interval.length / 2)]);
 
   const exactRoots = findExactRoots(residual, breakpoints, bounds);
