@@ -5,6 +5,7 @@ import {
   useRef,
   type ReactElement,
   type ReactNode,
+  type RefObject,
 } from 'react';
 import { View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
 import { Field, type FieldProps } from './Field';
@@ -21,6 +22,8 @@ export interface FormFieldProps extends Omit<FieldProps, 'inputRef' | 'isActive'
   onDeactivate?: () => void;
   /** Content beneath the field and its error, kept in view with them. */
   children?: ReactNode;
+  /** An ancestor to keep in view instead of the field alone, such as a row with its messages. */
+  groupRef?: RefObject<View | null>;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,6 +35,7 @@ export function FormField({
   onChangeText,
   onDeactivate,
   children,
+  groupRef,
   style,
   ...fieldProps
 }: FormFieldProps): ReactElement {
@@ -42,7 +46,12 @@ export function FormField({
   const { applyEdit, inputProps } = useTextEditing(text, onChangeText);
 
   useLayoutEffect(() =>
-    actions.registerField(fieldId, { kind, inputRef, containerRef, applyEdit }),
+    actions.registerField(fieldId, {
+      kind,
+      inputRef,
+      containerRef: groupRef ?? containerRef,
+      applyEdit,
+    }),
   );
 
   const notifyDeactivation = useEffectEvent(() => onDeactivate?.());

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber, parseNumber, type ParsedNumber } from '../../api/numbers';
 import { Button } from '../controls/Button';
@@ -6,6 +6,7 @@ import { useNumberFormat } from '../providers/useNumberFormat';
 import { AppText } from '../theme/AppText';
 import { spacing } from '../theme/tokens';
 import { VERBATIM_INPUT_PROPS } from './AppTextInput';
+import { FieldError } from './FieldError';
 import { useForm } from './formContext';
 import { FormField, type FormFieldProps } from './FormField';
 
@@ -29,49 +30,111 @@ function describeNumberError(parsed: ParsedNumber, isActive: boolean): string | 
     : INVALID_NUMBER_MESSAGES[parsed.reason];
 }
 
+export type NumberFieldProps = Omit<FormFieldProps, 'kind' | 'children'>;
+
+function useNumberValidation({ fieldId, text, error }: NumberFieldProps): {
+  parsed: ParsedNumber;
+  message: string | undefined;
+} {
+  const { decimalSeparator } = useNumberFormat();
+  const isActive = useForm().activeFieldId === fieldId;
+  const parsed = parseNumber(text, decimalSeparator);
+  return { parsed, message: describeNumberError(parsed, isActive) ?? error };
+}
+
+function KeypadField(fieldProps: Omit<FormFieldProps, 'kind'>): ReactElement {
+  return <FormField {...VERBATIM_INPUT_PROPS} {...fieldProps} kind="number" inputMode="none" />;
+}
+
+function ArithmeticValue({ parsed }: { parsed: ParsedNumber }): ReactElement | null {
+  const format = useNumberFormat();
+  if (parsed.status !== 'ok' || !parsed.isArithmetic) return null;
+  return (
+    <AppText variant="caption" color="onSurfaceVariant" style={styles.arithmeticValue}>
+      {`= ${formatNumber(parsed.value, format)}`}
+    </AppText>
+  );
+}
+
+function ReplacementButtons({
+  parsed,
+  onChangeText,
+}: { parsed: ParsedNumber } & Pick<NumberFieldProps, 'onChangeText'>): ReactElement | null {
+  if (parsed.status !== 'ambiguous') return null;
+  return (
+    <View style={styles.replacements}>
+      {parsed.replacements.map(replacement => (
+        <Button
+          key={replacement}
+          variant="tonal"
+          label={replacement}
+          accessibilityLabel={`Use ${replacement}`}
+          onPress={() => onChangeText(replacement)}
+        />
+      ))}
+    </View>
+  );
+}
+
 /**
  * A field for a number or arithmetic, edited with the in-app keypad. It reports text that does not
  * parse; `error` is for the caller's own rules about the value.
  */
-export function NumberField({
-  error,
-  ...fieldProps
-}: Omit<FormFieldProps, 'kind' | 'children'>): ReactElement {
-  const { fieldId, text, onChangeText } = fieldProps;
-  const format = useNumberFormat();
-  const isActive = useForm().activeFieldId === fieldId;
-  const parsed = parseNumber(text, format.decimalSeparator);
+export function NumberField(fieldProps: NumberFieldProps): ReactElement {
+  const { parsed, message } = useNumberValidation(fieldProps);
   return (
-    <FormField
-      {...VERBATIM_INPUT_PROPS}
+    <KeypadField {...fieldProps} error={message}>
+      <ArithmeticValue parsed={parsed} />
+      <ReplacementButtons parsed={parsed} onChangeText={fieldProps.onChangeText} />
+    </KeypadField>
+  );
+}
+
+function ColumnField(fieldProps: NumberFieldProps): ReactElement {
+  const { parsed, message } = useNumberValidation(fieldProps);
+  return (
+    <KeypadField
       {...fieldProps}
-      kind="number"
-      inputMode="none"
-      error={describeNumberError(parsed, isActive) ?? error}
+      error={undefined}
+      isInvalid={message !== undefined}
+      accessibilityHint={message}
+      style={styles.column}
     >
-      {parsed.status === 'ok' && parsed.isArithmetic && (
-        <AppText variant="caption" color="onSurfaceVariant" style={styles.arithmeticValue}>
-          {`= ${formatNumber(parsed.value, format)}`}
-        </AppText>
-      )}
-      {parsed.status === 'ambiguous' && (
-        <View style={styles.replacements}>
-          {parsed.replacements.map(replacement => (
-            <Button
-              key={replacement}
-              variant="tonal"
-              label={replacement}
-              accessibilityLabel={`Use ${replacement}`}
-              onPress={() => onChangeText(replacement)}
-            />
-          ))}
-        </View>
-      )}
-    </FormField>
+      <ArithmeticValue parsed={parsed} />
+    </KeypadField>
+  );
+}
+
+function ColumnMessage(fieldProps: NumberFieldProps): ReactElement {
+  const { parsed, message } = useNumberValidation(fieldProps);
+  return (
+    <>
+      {message !== undefined && <FieldError message={`${fieldProps.label}: ${message}`} />}
+      <ReplacementButtons parsed={parsed} onChangeText={fieldProps.onChangeText} />
+    </>
+  );
+}
+
+/** Number fields side by side. Each message names its field and takes the full width of the row. */
+export function NumberFieldRow({ fields }: { fields: readonly NumberFieldProps[] }): ReactElement {
+  const groupRef = useRef<View>(null);
+  return (
+    <View ref={groupRef} collapsable={false}>
+      <View style={styles.row}>
+        {fields.map(field => (
+          <ColumnField key={field.fieldId} {...field} groupRef={groupRef} />
+        ))}
+      </View>
+      {fields.map(field => (
+        <ColumnMessage key={field.fieldId} {...field} />
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   arithmeticValue: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
   replacements: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  column: { flex: 1 },
 });
