@@ -1,4 +1,12 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { WebViewMessageEvent } from 'react-native-webview';
 import type { WebViewHandle } from '../../api/device';
@@ -17,7 +25,9 @@ interface BundledPageProps<PageEvent> {
   onEvent: (event: PageEvent) => void;
   height: number;
   /** Replaces the page if it fails to load. */
-  fallback: ReactNode;
+  fallback?: ReactNode;
+  /** For a parent that replaces more than the page if it fails to load. */
+  onFailure?: () => void;
   /** Stops an enclosing ScrollView from taking over the page's touches on Android. */
   capturesTouches?: boolean;
 }
@@ -32,6 +42,7 @@ export function BundledPage<PageEvent extends { type: string }>({
   onEvent,
   height,
   fallback,
+  onFailure,
   capturesTouches = false,
 }: BundledPageProps<PageEvent>): ReactElement {
   const { WebView } = useServices();
@@ -49,6 +60,11 @@ export function BundledPage<PageEvent extends { type: string }>({
     if (status !== 'loading') return undefined;
     const timeout = setTimeout(() => setStatus('failed'), LOAD_TIMEOUT_MS);
     return () => clearTimeout(timeout);
+  }, [status]);
+
+  const notifyFailure = useEffectEvent(() => onFailure?.());
+  useEffect(() => {
+    if (status === 'failed') notifyFailure();
   }, [status]);
 
   function handleMessage({ nativeEvent }: WebViewMessageEvent): void {

@@ -1,4 +1,6 @@
 // The JSON messages between the app and the bundled pages in webview/.
+import type { DecimalSeparator } from '../../api/expression';
+import type { AxisRange, PlotPoint } from '../../api/plot';
 
 /** The events that every page posts. */
 export type LifecycleEvent = { type: 'ready' } | { type: 'failed' };
@@ -21,3 +23,34 @@ export interface MathPageEvent {
   type: 'resized';
   height: number;
 }
+
+/** The visible part of the plane. */
+export interface Viewport {
+  x: AxisRange;
+  y: AxisRange;
+}
+
+export interface ChartMarker {
+  x: number;
+  /** Null if the curve has no value at `x`. */
+  y: number | null;
+  label: string;
+}
+
+export interface ChartPageData {
+  segments: PlotPoint[][];
+  /** The reference for the zoom limits. */
+  initialViewport: Viewport;
+  viewport: Viewport;
+  /** The `reportId` of the last `viewport-changed` event that this data reflects; initially 0. */
+  acknowledgedReportId: number;
+  marker?: ChartMarker;
+  decimalSeparator: DecimalSeparator;
+  /** In points, with the font scale applied. */
+  fontSize: number;
+  colors: Record<'curve' | 'grid' | 'axis' | 'label' | 'surface' | 'tooltip', string>;
+}
+
+export type ChartPageEvent =
+  | { type: 'viewport-changed'; viewport: Viewport; reportId: number }
+  | { type: 'tapped'; x: number };
