@@ -106,18 +106,24 @@ export function hasRootsAccumulatingAtZero(problem: Problem): boolean {
 }
 
 /**
- * The indices of the periods of `phase` that can hold a listed root: one more than
+ * The indices of the periods of `phase` that can hold a listed root: enough for more than
  * `MAX_ROOT_COUNT` on each side of the phase at the point of the bounds that is nearest to 0.
  */
-export function listPeriodIndices(phase: Expression, period: number, problem: Problem): number[] {
+export function listPeriodIndices(
+  phase: Expression,
+  period: number,
+  rootsPerPeriod: number,
+  problem: Problem,
+): number[] {
   const { unknown, values, min, max } = problem;
   const evaluatePhase = compileExpression(phase, unknown, values);
   const getIndex = (x: number): number => evaluatePhase(x) / period;
   const nearestToZero = Math.min(Math.max(0, min), max);
   const centre = [nearestToZero, min, max].map(getIndex).find(Number.isFinite) ?? 0;
 
-  let firstIndex = floor(centre) - MAX_ROOT_COUNT - 1;
-  let lastIndex = ceil(centre) + MAX_ROOT_COUNT + 1;
+  const periodCount = ceil((MAX_ROOT_COUNT + 1) / rootsPerPeriod);
+  let firstIndex = floor(centre) - periodCount;
+  let lastIndex = ceil(centre) + periodCount;
   const boundIndices = [min, max].map(getIndex);
   const isMonotonic = Number.isFinite(getSlope(phase, problem)) && !boundIndices.some(Number.isNaN);
   if (isMonotonic) {

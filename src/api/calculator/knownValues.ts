@@ -3,7 +3,7 @@ import { getEquation, listSymbols } from '../expression';
 import type { InputError } from './types';
 import { readInput } from './variables';
 
-export interface KnownValues {
+interface KnownValues {
   /** The SI value of each valid input and of each constant, by symbol. */
   values: Record<string, number>;
   errors: Record<string, InputError>;

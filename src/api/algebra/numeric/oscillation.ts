@@ -24,7 +24,7 @@ interface Cell {
   phaseChange: number;
 }
 
-export interface ScanOutcome {
+interface ScanOutcome {
   features: Feature[];
   /** False if cells were left unsearched. */
   isComplete: boolean;

@@ -15,7 +15,7 @@ const INTERVAL_SAMPLE_COUNT = 16;
 /** An irrational fraction, so that a point between two roots is not a third root by symmetry. */
 const INTERIOR_FRACTION = Math.SQRT1_2;
 
-export type SearchOutcome = { roots: number[]; isTruncated: boolean } | 'indeterminate';
+type SearchOutcome = { roots: number[]; isTruncated: boolean } | 'indeterminate';
 
 /** The points strictly between each pair of neighbouring `separators`, which are among them. */
 function splitGrid(points: readonly number[], separators: readonly number[]): number[][] {

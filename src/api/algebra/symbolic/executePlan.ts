@@ -16,7 +16,7 @@ import { type Branch, type Candidate, type Failure, type Step, TARGET_SYMBOL } f
 /** Nested trigonometric functions and absolute values multiply the number of branches. */
 const MAX_BRANCH_COUNT = 2000;
 
-export interface PlanOutcome {
+interface PlanOutcome {
   /** Not yet filtered by the bounds. */
   candidates: Candidate[];
   /** One for each branch that ended without a root. */
@@ -47,7 +47,7 @@ function estimateBranch(branch: Branch, templateScope: Scope): Estimate {
 function repeatPeriodicBranches(branches: Branch[], step: Step, problem: Problem): Branch[] {
   if (branches[0].periodIndex === undefined) return branches;
   const period = step.kind === 'tan' ? Math.PI : 2 * Math.PI;
-  const periodIndices = listPeriodIndices(step.inner, period, problem);
+  const periodIndices = listPeriodIndices(step.inner, period, branches.length, problem);
   return branches.flatMap(branch => periodIndices.map(periodIndex => ({ ...branch, periodIndex })));
 }
 

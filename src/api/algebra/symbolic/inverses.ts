@@ -6,7 +6,7 @@ import { getTemplate } from './templates';
 import type { Branch, Step, StepKind } from './types';
 
 /** `limit` is the end of the operation's range that the target is beyond. */
-export type Inversion = Branch[] | { status: FailureStatus; limit?: number };
+type Inversion = Branch[] | { status: FailureStatus; limit?: number };
 
 interface InversionContext {
   step: Step;

@@ -18,7 +18,7 @@ const MAX_COEFFICIENT = 1000;
 const MAX_EXPONENT = 24;
 
 /** Converts a function call, or a power whose exponent is not a small integer. */
-export type FunctionReader = (expression: Expression) => Term;
+type FunctionReader = (expression: Expression) => Term;
 
 interface RationalPower {
   base: Expression;

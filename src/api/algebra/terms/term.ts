@@ -6,14 +6,14 @@ import type { Expression } from '../../expression';
 import { serializeExpression } from '../tree';
 
 /** A symbol, a decimal number, a function call or a power with a symbolic exponent. */
-export interface Atom {
+interface Atom {
   kind: 'atom';
   key: string;
   expression: Expression;
 }
 
 /** The root of degree `index` of `expression`, whose normal form is `radicand`. */
-export interface Radical {
+interface Radical {
   kind: 'radical';
   key: string;
   expression: Expression;
