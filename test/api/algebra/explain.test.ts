@@ -25,6 +25,7 @@ test.each([
   ['N = N_0*exp(-lambda*t)', 't', { N: 1, N_0: 4, lambda: 2 }, '(1/λ) ln(N₀/N)'],
   ['N = N_0*exp(-lambda*t)', 'N_0', { N: 1, t: 4, lambda: 2 }, 'Ne^(λt)'],
   ['sin(theta) = m*N', 'theta', { m: 2, N: 0.5 }, 'arcsin(mN)'],
+  ['F = abs(q)*v*B', 'v', { F: 1, q: -2, B: 3 }, 'F/(|q|B)'],
   ['v = A*sqrt(k/m)', 'A', { v: 1, k: 4, m: 2 }, 'v√(m/k)'],
   ['1/f = (n - 1)*(1/R_1 - 1/R_2)', 'f', { n: 1.5, R_1: 1, R_2: 2 }, 'R₁R₂/((n − 1)(R₂ − R₁))'],
   ['a = (Z_2 - Z_1)^2/(Z_2 + Z_1)^2', 'Z_2', { a: 0.25, Z_1: 2 }, 'Z₁(1 ± √a)/(1 ∓ √a)'],

@@ -29,15 +29,21 @@ function sortByKeys<Item>(items: readonly Item[], listKeys: (item: Item) => numb
     .map(({ item }) => item);
 }
 
+/** |q| takes the position of q in a product. */
+function unwrapMagnitude(expression: Expression): Expression {
+  return expression.type === 'call' && expression.name === 'abs' ? expression.argument : expression;
+}
+
 function classifyFactor({ base, exponent }: Factor): (typeof FACTOR_CLASSES)[number] {
   if (base.kind === 'sum') return 'sum';
-  const { type } = base.expression;
+  const { type } = unwrapMagnitude(base.expression);
   if (base.kind === 'radical') return type === 'number' && exponent === 1 ? 'surd' : 'radical';
   return type === 'number' || type === 'constant' || type === 'symbol' ? type : 'other';
 }
 
 function findSymbolName({ base }: Factor): string | undefined {
-  return base.kind === 'atom' && base.expression.type === 'symbol' ? base.key : undefined;
+  const expression = base.kind === 'atom' ? unwrapMagnitude(base.expression) : undefined;
+  return expression?.type === 'symbol' ? expression.name : undefined;
 }
 
 function getLetterIndex(symbol: string): number {
