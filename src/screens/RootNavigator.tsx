@@ -7,11 +7,22 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useTheme, type Theme } from '../components/theme/theme';
+import { BodyDetailScreen } from './bodies/BodyDetailScreen';
+import { SolarSystemScreen } from './bodies/SolarSystemScreen';
 import { CalculatorScreen } from './calculator/CalculatorScreen';
 import { ConstantsScreen } from './constants/ConstantsScreen';
+import { ConverterScreen } from './converter/ConverterScreen';
+import { ElementDetailScreen } from './elements/ElementDetailScreen';
+import { PeriodicTableScreen } from './elements/PeriodicTableScreen';
 import { FormulaDetailScreen } from './formulas/FormulaDetailScreen';
 import { FormulasScreen } from './formulas/FormulasScreen';
+import { GraphsScreen } from './graphs/GraphsScreen';
+import { PlotEditorScreen } from './graphs/PlotEditorScreen';
+import { GreekAlphabetScreen } from './greek/GreekAlphabetScreen';
 import type { RootStackParamList } from './routes';
+import { AboutScreen } from './settings/AboutScreen';
+import { LicenceScreen } from './settings/LicenceScreen';
+import { SolverScreen } from './solver/SolverScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -49,6 +60,17 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="FormulaDetail" getComponent={() => FormulaDetailScreen} />
         <Stack.Screen name="Calculator" getComponent={() => CalculatorScreen} />
         <Stack.Screen name="Constants" getComponent={() => ConstantsScreen} />
+        <Stack.Screen name="Converter" getComponent={() => ConverterScreen} />
+        <Stack.Screen name="Solver" getComponent={() => SolverScreen} />
+        <Stack.Screen name="Graphs" getComponent={() => GraphsScreen} />
+        <Stack.Screen name="PlotEditor" getComponent={() => PlotEditorScreen} />
+        <Stack.Screen name="PeriodicTable" getComponent={() => PeriodicTableScreen} />
+        <Stack.Screen name="ElementDetail" getComponent={() => ElementDetailScreen} />
+        <Stack.Screen name="SolarSystem" getComponent={() => SolarSystemScreen} />
+        <Stack.Screen name="BodyDetail" getComponent={() => BodyDetailScreen} />
+        <Stack.Screen name="GreekAlphabet" getComponent={() => GreekAlphabetScreen} />
+        <Stack.Screen name="About" getComponent={() => AboutScreen} />
+        <Stack.Screen name="Licence" getComponent={() => LicenceScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -13,6 +13,7 @@ import { FavouritesScreen } from './favourites/FavouritesScreen';
 import { HistoryScreen } from './history/HistoryScreen';
 import { HomeScreen } from './home/HomeScreen';
 import type { TabParamList } from './routes';
+import { SettingsScreen } from './settings/SettingsScreen';
 
 const TAB_BAR_HEIGHT = 64;
 const LABEL_MAX_FONT_SCALE = 1.1;
@@ -63,6 +64,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Favourites" getComponent={() => FavouritesScreen} />
       <Tab.Screen name="History" getComponent={() => HistoryScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,4 +1,4 @@
-import { getDataVersion, TOPICS } from '../../api/catalog';
+import { getDataVersion, listBodies, TOPICS } from '../../api/catalog';
 import type { IconName } from '../../components/theme/Icon';
 import type { AccentName } from '../../components/theme/tokens';
 
@@ -40,5 +40,41 @@ export const TOOLS: readonly Tool[] = [
     caption: getDataVersion('constants').version,
     icon: 'pi',
     accent: 'amber',
+  },
+  {
+    route: 'Converter',
+    label: 'Converter',
+    caption: 'eV, °C, ft, lb',
+    icon: 'swap-horizontal',
+    accent: 'teal',
+  },
+  {
+    route: 'Graphs',
+    label: 'Graphs',
+    caption: 'Plot and zoom',
+    icon: 'chart-bell-curve',
+    accent: 'pink',
+  },
+  { route: 'Solver', label: 'Solver', caption: 'Find roots', icon: 'variable', accent: 'green' },
+  {
+    route: 'PeriodicTable',
+    label: 'Periodic Table',
+    caption: '118 elements',
+    icon: 'periodic-table',
+    accent: 'red',
+  },
+  {
+    route: 'SolarSystem',
+    label: 'Solar System',
+    caption: `${listBodies().length} bodies`,
+    icon: 'orbit',
+    accent: 'orange',
+  },
+  {
+    route: 'GreekAlphabet',
+    label: 'Greek Alphabet',
+    caption: '24 letters',
+    icon: 'omega',
+    accent: 'cyan',
   },
 ];
