@@ -11,4 +11,4 @@ export type {
   SolutionStep,
   SolvedFormula,
 } from './types';
-export { getDefaultUnitId, validateInput } from './variables';
+export { getDefaultUnitId } from './variables';

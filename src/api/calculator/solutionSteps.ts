@@ -25,6 +25,7 @@ import {
 } from './quantitySteps';
 import { splitEquality } from './splitEquality';
 import type { FormulaRequest, FormulaResult, MathLine, SolutionStep } from './types';
+import { getRootBounds } from './variables';
 import { createPiece, wrapPieces } from './wrapLines';
 
 const MAX_CACHED_FORMULAS = 8;
@@ -43,10 +44,13 @@ const getDisplayHints = memoize((formula: Formula): DisplayHints => {
 /** Rearranges the textbook form of `formula` for `variable`. `values` are in SI. */
 export function explainFormula(
   formula: Formula,
-  { symbol, min, max }: FormulaVariable,
+  variable: FormulaVariable,
   values: SymbolValues,
 ): Explanation {
-  return explainSolution({ unknown: symbol, values, min, max }, getDisplayHints(formula));
+  return explainSolution(
+    { unknown: variable.symbol, values, ...getRootBounds(variable) },
+    getDisplayHints(formula),
+  );
 }
 
 function listPeriodIndexLines({ periodIndex }: Explanation, format: NumberFormat): MathLine[] {

@@ -3,7 +3,7 @@ import { type Formula, type FormulaVariable, getUnit, getVariable } from '../cat
 import { type Equation, getEquation, removeRoundingResidue } from '../expression';
 import { readKnownValues } from './knownValues';
 import type { FormulaRequest, FormulaResult, RejectedRoot } from './types';
-import { convertValue, findBoundViolation, isUnitOfVariable } from './variables';
+import { convertValue, findBoundViolation, getRootBounds, isUnitOfVariable } from './variables';
 
 /** A root this close to an integer prints as one at every precision that the app offers. */
 const INTEGER_TOLERANCE = 5e-11;
@@ -44,7 +44,7 @@ export function solveFormula(formula: Formula, request: FormulaRequest): Formula
   if (Object.keys(errors).length > 0) return { status: 'invalid-input', errors };
 
   const equation = selectEquation(formula, solveFor);
-  const { min, max } = variable;
+  const { min, max } = getRootBounds(variable);
   const result = solveParsedEquation({ equation, unknown: solveFor, values, min, max });
   if (result.status === 'undefined' || result.status === 'indeterminate') return result;
   const rejectedRoots = describeRejectedRoots(result.rejectedRoots, variable, resultUnitId);

@@ -5,6 +5,19 @@ import type { BoundViolation, InputError } from './types';
 /** Covers the rounding of a unit conversion and of a bound such as π/2. */
 const BOUND_TOLERANCE = 4 * Number.EPSILON;
 
+/** Rounded data can put an integer's root just below its minimum: 0.0529 nm gives n = 0.9998. */
+const INTEGER_MINIMUM_TOLERANCE = 0.05;
+
+/** The range in which a root of `variable` is accepted. */
+export function getRootBounds({
+  min,
+  max,
+  isInteger,
+}: FormulaVariable): Pick<FormulaVariable, 'min' | 'max'> {
+  const hasTolerance = isInteger && min !== null;
+  return { min: hasTolerance ? min - INTEGER_MINIMUM_TOLERANCE * Math.abs(min) : min, max };
+}
+
 export function getDefaultUnitId(variable: FormulaVariable): string {
   const isAngle = getUnit(variable.siUnit).category === 'angle';
   return variable.defaultUnitId ?? (isAngle ? 'deg' : variable.siUnit);
@@ -59,10 +72,4 @@ export function readInput(variable: FormulaVariable, quantity?: Quantity): numbe
     bound => Math.abs(value - bound) <= BOUND_TOLERANCE * Math.abs(bound),
   );
   return reachedBound ?? findBoundViolation(value, variable, unitId) ?? value;
-}
-
-/** Validates one field, while the others may still be empty. */
-export function validateInput(variable: FormulaVariable, quantity: Quantity): InputError | null {
-  const input = readInput(variable, quantity);
-  return typeof input === 'number' ? null : input;
 }

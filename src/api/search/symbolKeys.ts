@@ -17,7 +17,7 @@ const DISPLACEMENT = /\b(Delta_)?x\b/g;
 const MIN_RIGHT_SIDE_LETTER_COUNT = 2;
 
 function compactSymbol(text: string): string {
-  return transliterateText(text).replace(/[\s*^_{}()-]/g, '');
+  return transliterateText(text).replace(/abs\(|[\s*^_{}()|-]/g, '');
 }
 
 function listLetters(text: string): string[] {

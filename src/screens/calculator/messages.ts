@@ -2,6 +2,7 @@ import type {
   BoundViolation,
   FormulaResult,
   InputError,
+  RejectedRoot,
   SolvedFormula,
 } from '../../api/calculator';
 import type { FormulaVariable } from '../../api/catalog';
@@ -59,10 +60,13 @@ function listRemarks(result: SolvedFormula, unitId: string, format: NumberFormat
   const remarks: string[] = [];
   if (result.period !== null)
     remarks.push(`Repeats every ${formatQuantity({ value: result.period, unitId }, format)}`);
-  if (result.isTruncated)
-    remarks.push(`There are more solutions; these are the ${result.roots.length} nearest zero`);
+  if (result.isTruncated) remarks.push('There are more solutions than these');
   if (result.hasNonIntegerRoot) remarks.push('Normally a whole number');
   return remarks;
+}
+
+function getExcess({ value, bound }: RejectedRoot): number {
+  return Math.abs(value - bound.value);
 }
 
 export function describeResultNote(
@@ -72,6 +76,9 @@ export function describeResultNote(
   if (result.status === 'solved')
     return listRemarks(result, request.resultUnitId, format).join('. ') || undefined;
   if (result.status !== 'no-solution' || result.rejectedRoots.length === 0) return undefined;
-  const violations = new Set(result.rejectedRoots.map(root => describeViolation(root, format)));
-  return `It would be ${[...violations].join(' or ')}`;
+  const [root] = [...result.rejectedRoots].sort(
+    (first, second) => getExcess(first) - getExcess(second),
+  );
+  const rootText = formatQuantity({ value: root.value, unitId: request.resultUnitId }, format);
+  return `It would be ${rootText}, but can’t be ${describeViolation(root, format)}`;
 }
