@@ -1,4 +1,5 @@
-import { expect, test, type Locator } from '@playwright/test';
+import type { Locator } from '@playwright/test';
+import { expect, test } from './fixtures';
 import { getButton, openTool, pressButton, selectRadio, typeQuery } from './pageActions';
 
 async function getCenter(locator: Locator) {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getShellOccupancy, type ChemicalElement } from '../../api/catalog';
+import { HEADER_MAX_FONT_SCALE } from '../../components/layout/ScreenHeader';
 import { AppText } from '../../components/theme/AppText';
 import { createThemedStyles, useTheme } from '../../components/theme/theme';
 import { radius, spacing } from '../../components/theme/tokens';
@@ -9,7 +10,7 @@ import { ShellDiagram } from './ShellDiagram';
 
 const SYMBOL_SIZE = 64;
 /** The width of the widest symbol, at font scale 1. */
-const MIN_TEXT_WIDTH = 100;
+const MIN_TEXT_WIDTH = 108;
 
 /** The number, symbol and category of an element, beside its shell diagram. */
 export function ElementCard({ element }: { element: ChemicalElement }): ReactElement {
@@ -22,7 +23,7 @@ export function ElementCard({ element }: { element: ChemicalElement }): ReactEle
         <AppText variant="label" accent={accent}>
           {element.atomicNumber}
         </AppText>
-        <AppText variant="display" size={SYMBOL_SIZE}>
+        <AppText variant="display" size={SYMBOL_SIZE} maxFontScale={HEADER_MAX_FONT_SCALE}>
           {element.symbol}
         </AppText>
         <AppText variant="label" accent={accent}>

@@ -53,7 +53,7 @@ export const ElementCell = memo(function ElementCell({
       </AppText>
       {isHighlighted && (
         <View style={styles.checkMark}>
-          <Icon name="check-bold" size={12} color="surface" />
+          <Icon name="check-bold" size={12 * theme.fontScale} color="surface" />
         </View>
       )}
     </Touchable>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-const DIAGRAM_SIZE = 152;
+const DIAGRAM_SIZE = 148;
 const NUCLEUS_RADIUS = 10;
 const ELECTRON_RADIUS = 3.5;
 /** With more shells than this, electrons shrink so that they do not touch. */

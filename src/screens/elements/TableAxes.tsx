@@ -58,7 +58,7 @@ const useStyles = createThemedStyles(({ fontScale }) => {
   return {
     groupAxis: { marginLeft: periodAxisWidth, paddingVertical: spacing.xs, overflow: 'hidden' },
     groups: { width: TABLE_SIZE.width * pitch, flexDirection: 'row' },
-    group: { width: pitch, paddingRight: GRID_GUTTER, textAlign: 'center' },
+    group: { width: pitch - GRID_GUTTER, marginRight: GRID_GUTTER, textAlign: 'center' },
     periodAxis: { width: periodAxisWidth, overflow: 'hidden' },
     periods: { position: 'absolute', width: '100%', height: TABLE_SIZE.height * pitch },
     period: {

@@ -78,5 +78,10 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   topOverview: { alignItems: 'center', marginHorizontal: spacing.lg, marginBottom: spacing.xs },
-  sideOverview: { alignSelf: 'flex-start', marginLeft: spacing.lg, marginTop: spacing.xs },
+  sideOverview: {
+    alignSelf: 'flex-start',
+    marginLeft: spacing.lg,
+    marginRight: spacing.sm,
+    marginTop: spacing.xs,
+  },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { GreekLetter } from '../../api/catalog';
 import { Touchable } from '../../components/controls/Touchable';
 import { SymbolText } from '../../components/math/SymbolText';
@@ -16,6 +17,8 @@ import {
 } from './letterCases';
 
 const GLYPH_SIZE = 25;
+/** Below this screen width, the two buttons stack to leave more width for the meanings. */
+const MIN_REGULAR_WIDTH = 360;
 
 interface LetterRowProps {
   letter: GreekLetter;
@@ -55,12 +58,14 @@ function CopyButton({
 export function LetterRow(props: LetterRowProps): ReactElement {
   const { letter, isHighlighted } = props;
   const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const hasStackedButtons = useSafeAreaFrame().width < MIN_REGULAR_WIDTH && !isLargeText;
   const letterCases = listLetterCases(letter);
   const usedCases = letterCases.filter(letterCase => letterCase.uses.length > 0);
   return (
     <View style={[styles.row, isHighlighted && styles.highlighted]}>
       {isHighlighted && <View style={styles.highlightBar} />}
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, hasStackedButtons && styles.stackedButtons]}>
         {letterCases.map(letterCase => (
           <CopyButton key={letterCase.label} letterCase={letterCase} {...props} />
         ))}
@@ -109,6 +114,7 @@ const useStyles = createThemedStyles(({ colors, fontScale, isLargeText }) => {
       backgroundColor: colors.primary,
     },
     buttons: { flexDirection: 'row', gap: 6 },
+    stackedButtons: { flexDirection: 'column' },
     button: {
       width: buttonSize,
       minHeight: buttonSize,
