@@ -24,7 +24,13 @@ describe('the Solar System list', () => {
   test('names the parent of a nested moon for a screen reader', async () => {
     await renderApp();
     await openTool('Solar System');
-    expect(getButton('Phobos, 7.65-hour orbit, Moon of Mars')).toBeOnTheScreen();
+    expect(getButton('Phobos, Moon of Mars, 7.65-hour orbit')).toBeOnTheScreen();
+  });
+
+  test('shows the parent of a moon as text at a large font scale', async () => {
+    await renderApp({ useFontScale: () => 2 });
+    await openTool('Solar System');
+    expect(screen.getByText('Moon of Earth')).toBeOnTheScreen();
   });
 
   test('opens the pressed body', async () => {

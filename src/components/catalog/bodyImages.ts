@@ -106,7 +106,7 @@ export const BODY_IMAGES: Record<string, BodyImages> = {
   phobos: { full: phobos, thumbnail: phobosThumbnail },
   pluto: { full: pluto, thumbnail: plutoThumbnail },
   rhea: { full: rhea, thumbnail: rheaThumbnail },
-  saturn: { full: saturn, thumbnail: saturnThumbnail, scale: 1.3 },
+  saturn: { full: saturn, thumbnail: saturnThumbnail, scale: 1.18 },
   sun: { full: sun, thumbnail: sunThumbnail, scale: 1.16 },
   tethys: { full: tethys, thumbnail: tethysThumbnail },
   titan: { full: titan, thumbnail: titanThumbnail },

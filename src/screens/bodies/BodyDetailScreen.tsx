@@ -25,7 +25,7 @@ export function BodyDetailScreen({ route }: RootScreenProps<'BodyDetail'>): Reac
       <ScrollContent>
         <BodyHero body={body} />
         <PropertyGrid properties={listBodyProperties(body, decimalSeparator)} />
-        <Footnote text={`Tap a value to copy it. ${formatBodyNotes(body)}`} />
+        <Footnote text="Tap a value to copy it." />
         {buildRelatedSections(body).map(({ title, items }) => (
           <Fragment key={title}>
             <SectionHeader title={title} />
@@ -36,6 +36,7 @@ export function BodyDetailScreen({ route }: RootScreenProps<'BodyDetail'>): Reac
             </RowCard>
           </Fragment>
         ))}
+        <Footnote text={formatBodyNotes(body)} />
       </ScrollContent>
     </Screen>
   );

@@ -9,17 +9,21 @@ import { createThemedStyles } from '../../components/theme/theme';
 import { spacing } from '../../components/theme/tokens';
 import { StarFieldCard } from './StarFieldCard';
 
-const MIN_REGULAR_WIDTH = 390;
-const REGULAR_SIZES = { picture: 156, name: 28 };
-const COMPACT_SIZES = { picture: 112, name: 24 };
 /** Above this font scale, the longest name does not fit beside the picture. */
 const MAX_ROW_FONT_SCALE = 1.05;
 const NAME_MAX_FONT_SCALE = 2;
 
+/** Returns the largest sizes at which the longest name fits beside the picture. */
+function getHeroSizes(screenWidth: number): { picture: number; name: number } {
+  if (screenWidth >= 390) return { picture: 156, name: 28 };
+  if (screenWidth >= 360) return { picture: 136, name: 26 };
+  return { picture: 108, name: 24 };
+}
+
 /** The card at the top of a body's detail screen: its name, description and large picture. */
 export function BodyHero({ body }: { body: Body }): ReactElement {
   const styles = useStyles();
-  const sizes = useSafeAreaFrame().width < MIN_REGULAR_WIDTH ? COMPACT_SIZES : REGULAR_SIZES;
+  const sizes = getHeroSizes(useSafeAreaFrame().width);
   return (
     <StarFieldCard style={styles.card}>
       <View style={styles.texts}>

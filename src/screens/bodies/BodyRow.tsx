@@ -5,7 +5,7 @@ import { BodyPicture, ROW_PICTURE_SIZE } from '../../components/catalog/BodyPict
 import { describeBody } from '../../components/catalog/describeBody';
 import { ListRow } from '../../components/layout/ListRow';
 import { useNumberFormat } from '../../components/providers/useNumberFormat';
-import { createThemedStyles } from '../../components/theme/theme';
+import { createThemedStyles, useTheme } from '../../components/theme/theme';
 import { spacing } from '../../components/theme/tokens';
 import { formatBodySummary } from './formatBody';
 import { useOpenBody } from './useOpenBody';
@@ -20,6 +20,7 @@ interface BodyRowProps {
 
 export function BodyRow({ body, isNested = false }: BodyRowProps): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const openBody = useOpenBody();
   const { decimalSeparator } = useNumberFormat();
   const summary = formatBodySummary(body, decimalSeparator);
@@ -32,8 +33,9 @@ export function BodyRow({ body, isNested = false }: BodyRowProps): ReactElement 
       }
       title={body.name}
       caption={summary}
-      // A screen reader cannot perceive the indentation that identifies a moon's parent.
-      accessibilityLabel={isNested ? `${body.name}, ${summary}, ${describeBody(body)}` : undefined}
+      // Large text and screen readers have no indentation to identify a moon's parent.
+      subtitle={isNested && isLargeText ? describeBody(body) : undefined}
+      accessibilityLabel={isNested ? `${body.name}, ${describeBody(body)}, ${summary}` : undefined}
       trailingIcon="chevron-right"
       onPress={() => openBody(body.id)}
     />

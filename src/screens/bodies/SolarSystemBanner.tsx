@@ -14,7 +14,7 @@ const PLANETS = [
   { bodyId: 'earth', centerX: 0.276, size: 0.056 },
   { bodyId: 'mars', centerX: 0.341, size: 0.038 },
   { bodyId: 'jupiter', centerX: 0.458, size: 0.155 },
-  { bodyId: 'saturn', centerX: 0.665, size: 0.2 },
+  { bodyId: 'saturn', centerX: 0.664, size: 0.21 },
   { bodyId: 'uranus', centerX: 0.83, size: 0.084 },
   { bodyId: 'neptune', centerX: 0.928, size: 0.076 },
 ];
