@@ -1,5 +1,5 @@
 import { solveParsedEquation } from '../algebra';
-import type { DecimalSeparator } from '../expression';
+import { compileExpression, type DecimalSeparator } from '../expression';
 import { solveRationalEquation } from './polynomial/solveRationalEquation';
 import { readEquation, type TypedEquation } from './readEquation';
 import { catchRefusal } from './refusal';
@@ -12,6 +12,7 @@ import {
 import type { EquationOutcome, EquationResult, SearchRange } from './types';
 
 export const DEFAULT_SEARCH_RANGE: SearchRange = { min: -10, max: 10 };
+const PROBE_POINTS = [-3.7e9, -37, -0.37, 0.37, 37, 3.7e9];
 
 interface EquationOptions {
   /** Applies only if the unknown is inside sin, cos or tan. */
@@ -20,7 +21,7 @@ interface EquationOptions {
 }
 
 function findRealRoots(
-  { equation }: TypedEquation,
+  { equation, residual }: TypedEquation,
   unknown: string,
   searchRange?: SearchRange,
 ): EquationOutcome {
@@ -32,8 +33,14 @@ function findRealRoots(
     }
     case 'no-solution':
       return { status: 'no-solution', reason: 'no-real-root' };
-    case 'undefined':
-      return { status: 'no-solution', reason: 'undefined' };
+    case 'undefined': {
+      // The division by zero may be in the rearrangement only, as it is for 0·eˣ = 1.
+      const values = PROBE_POINTS.map(compileExpression(residual, unknown));
+      return {
+        status: 'no-solution',
+        reason: values.some(Number.isFinite) ? 'no-real-root' : 'undefined',
+      };
+    }
     case 'indeterminate':
       return { status: 'indeterminate' };
   }
@@ -43,9 +50,11 @@ function findRealRoots(
  * Expansion rounds irrational constants to doubles, which loses x = 1/√(1 − 1e-20) − 1. Isolation
  * keeps more digits, and misses no root if the unknown occurs once, to the first power.
  */
-function shouldExpand({ residual }: TypedEquation): boolean {
-  if (!isRationalInUnknowns(residual)) return false;
-  return !(hasIrrationalNode(residual) && hasSingleFirstPower(residual));
+function findIsolatedRoot(equation: TypedEquation, unknown: string): EquationOutcome | undefined {
+  const { residual } = equation;
+  if (!hasIrrationalNode(residual) || !hasSingleFirstPower(residual)) return undefined;
+  const outcome = findRealRoots(equation, unknown);
+  return outcome.status === 'solved' ? outcome : undefined;
 }
 
 /**
@@ -75,9 +84,11 @@ export function solveEquation(
       ? { ...findRealRoots(equation, unknown, searchRange), unknown, searchRange }
       : { status: 'invalid', reason: 'invalid-range', position: 1 };
   }
-  if (!shouldExpand(equation)) return { ...findRealRoots(equation, unknown), unknown };
+  if (!isRationalInUnknowns(equation.residual))
+    return { ...findRealRoots(equation, unknown), unknown };
 
-  const outcome = catchRefusal(() => solveRationalEquation(equation));
+  const outcome =
+    findIsolatedRoot(equation, unknown) ?? catchRefusal(() => solveRationalEquation(equation));
   if (outcome.status !== 'invalid') return { ...outcome, unknown };
   return outcome.reason === 'undefined'
     ? { status: 'no-solution', reason: 'undefined', unknown }

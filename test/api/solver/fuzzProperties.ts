@@ -1,6 +1,7 @@
 // These properties use no Jest globals, so that a long run can also be bundled as a Node script.
 import fc from 'fast-check';
-import { complex } from 'mathjs';
+// The single-file build loads much faster under Jest than the package's entry point.
+import { complex } from 'mathjs/lib/browser/math.js';
 import { evaluateExpression, listSymbols, parseEquation } from '../../../src/api/expression';
 import { solveEquation, solveSystem } from '../../../src/api/solver';
 import { filterNodes } from '../../../src/api/solver/structure';
@@ -25,6 +26,15 @@ function evaluateAt(node, unknown, point) {
   return left[COMPLEX_METHODS[node.operator]](right);
 }
 
+/** True if a divisor changes by half of its size within `TOLERANCE` of `point`. */
+function isBesidePole(residual, unknown, point) {
+  return filterNodes(residual, node => node.operator === '/').some(({ right }) => {
+    const divisor = evaluateAt(right, unknown, point);
+    const change = evaluateAt(right, unknown, point.mul(1 + TOLERANCE)).sub(divisor);
+    return change.abs() > divisor.abs() / 2;
+  });
+}
+
 /** The residual must be small beside the equation's terms, or beside its change near the root. */
 function isSatisfiedBy({ left, right }, unknown, root) {
   const residual = { type: 'binary', operator: '-', left, right };
@@ -32,8 +42,8 @@ function isSatisfiedBy({ left, right }, unknown, root) {
   const magnitudes = filterNodes(residual, () => true).map(node =>
     evaluateAt(node, unknown, point).abs(),
   );
-  // Doubles cannot check a root at which a term overflows, or which rounds onto a domain edge.
-  if (!magnitudes.every(Number.isFinite)) return true;
+  // Doubles cannot check a root at which a term overflows, or beside a domain edge or a pole.
+  if (!magnitudes.every(Number.isFinite) || isBesidePole(residual, unknown, point)) return true;
   const value = evaluateAt(residual, unknown, point);
   const changes = [1 - TOLERANCE, 1 + TOLERANCE].map(factor =>
     evaluateAt(residual, unknown, point.mul(factor)).sub(value).abs(),

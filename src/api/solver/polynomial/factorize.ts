@@ -30,11 +30,12 @@ function isCoprimeModuloPrime(left: Polynomial, right: Polynomial): boolean {
   return getDegree(divisor) === 0;
 }
 
-/** The primitive gcd of two non-zero polynomials, by the subresultant remainder sequence. */
-export function findPolynomialGcd(left: Polynomial, right: Polynomial): Polynomial {
-  if (left.length < right.length) return findPolynomialGcd(right, left);
-  if (getDegree(right) === 0 || isCoprimeModuloPrime(left, right)) return [1n];
-
+/**
+ * The last non-zero term of the subresultant remainder sequence: a multiple of the gcd. For coprime
+ * polynomials it is a constant, which tends to 0 as a root of one approaches a root of the other.
+ */
+export function getLastSubresultant(left: Polynomial, right: Polynomial): Polynomial {
+  if (left.length < right.length) return getLastSubresultant(right, left);
   let dividend = left;
   let divisor = right;
   let leading = 1n;
@@ -51,6 +52,14 @@ export function findPolynomialGcd(left: Polynomial, right: Polynomial): Polynomi
     subresultant = (subresultant * leading ** degreeGap) / subresultant ** degreeGap;
     remainder = getPseudoRemainder(dividend, divisor);
   }
+  return divisor;
+}
+
+/** The primitive gcd of two non-zero polynomials. */
+export function findPolynomialGcd(left: Polynomial, right: Polynomial): Polynomial {
+  if (left.length < right.length) return findPolynomialGcd(right, left);
+  if (getDegree(right) === 0 || isCoprimeModuloPrime(left, right)) return [1n];
+  const divisor = getLastSubresultant(left, right);
   // Rescaling to the leading coefficient of `left` removes most of the content without a gcd.
   const multiple = scalePolynomial(divisor, getLeadingCoefficient(left));
   return getPrimitivePart(divideExactly(multiple, [getLeadingCoefficient(divisor)]));

@@ -3,7 +3,7 @@ import { createConstantReaders, isZeroWithinRounding, type Variants } from '../e
 import type { TypedEquation } from '../readEquation';
 import { RefusalException } from '../refusal';
 import type { EquationOutcome, Root } from '../types';
-import { removeCommonRoots } from './factorize';
+import { getLastSubresultant, removeCommonRoots } from './factorize';
 import { findPolynomialRoots } from './findPolynomialRoots';
 import { getDegree, type Polynomial, trimLeadingZeros } from './polynomial';
 import { expandEquation, type Expansion, MAX_DEGREE } from './rationalFunction';
@@ -54,6 +54,24 @@ function findUncertainRoots({ nominal, perturbed }: Variants<Polynomial>): Uncer
   });
 }
 
+/** Tells a root on a pole from one beside it, as in 1e-30/(x² − π) = 1, which doubles cannot. */
+function hasCommonRoot(left: Variants<Polynomial>, right: Variants<Polynomial>): boolean {
+  const nominal = getLastSubresultant(left.nominal, right.nominal);
+  if (getDegree(nominal) > 0) return true;
+  const perturbed = getLastSubresultant(left.perturbed, right.perturbed);
+  return isZeroWithinRounding({ nominal: nominal[0], perturbed: perturbed[0] });
+}
+
+function removePoles(
+  roots: UncertainRoot[],
+  numerator: Variants<Polynomial>,
+  divisor: Variants<Polynomial>,
+): UncertainRoot[] {
+  const poles = findUncertainRoots(divisor);
+  const remaining = roots.filter(root => !poles.some(pole => isSameRoot(root, pole)));
+  return remaining.length < roots.length && hasCommonRoot(numerator, divisor) ? remaining : roots;
+}
+
 function solveRoundedExpansion(nominal: Expansion, perturbed: Expansion): EquationOutcome {
   const numerator = cancelResidues(nominal.numerator, perturbed.numerator);
   const divisors = nominal.divisors.map((divisor, index) =>
@@ -65,9 +83,11 @@ function solveRoundedExpansion(nominal: Expansion, perturbed: Expansion): Equati
   if (numerator.nominal.length === 0) return { status: 'indeterminate' };
   assertSupportedDegree(getDegree(nominal.divisors.reduce(removeCommonRoots, numerator.nominal)));
 
-  const poles = divisors.flatMap(findUncertainRoots);
-  const roots = findUncertainRoots(numerator)
-    .filter(root => !poles.some(pole => isSameRoot(root, pole)))
+  const roots = divisors
+    .reduce(
+      (candidates, divisor) => removePoles(candidates, numerator, divisor),
+      findUncertainRoots(numerator),
+    )
     .map(({ real, imaginary, multiplicity }) => ({
       real: snapToShortDecimal(real),
       imaginary: snapToShortDecimal(imaginary),
