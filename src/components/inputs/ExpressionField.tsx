@@ -9,6 +9,8 @@ import { useForm } from './formContext';
 import { FormField, type FormFieldProps } from './FormField';
 
 const EXCERPT_CONTEXT_LENGTH = 14;
+/** No-break spaces, highlighted where something is missing at the end of the text. */
+const END_MARKER = '\u00A0\u00A0\u00A0';
 
 /** Repeats the text around a parse error, with the offending characters highlighted. */
 function ErrorExcerpt({
@@ -20,14 +22,14 @@ function ErrorExcerpt({
 }): ReactElement {
   const styles = useStyles();
   const startIndex = parseError.position - 1;
-  const [offendingCharacter = '\u00A0\u00A0\u00A0', ...suffix] = [...text.slice(startIndex)];
   const prefix = [...text.slice(0, startIndex)];
+  const suffix = [...text.slice(startIndex + parseError.text.length)];
   return (
     <AppText aria-hidden color="onSurfaceVariant" style={styles.excerpt}>
       {prefix.length > EXCERPT_CONTEXT_LENGTH && '…'}
       {prefix.slice(-EXCERPT_CONTEXT_LENGTH).join('')}
       <AppText color="error" style={styles.highlight}>
-        {offendingCharacter}
+        {parseError.text || END_MARKER}
       </AppText>
       {suffix.slice(0, EXCERPT_CONTEXT_LENGTH).join('')}
       {suffix.length > EXCERPT_CONTEXT_LENGTH && '…'}

@@ -14,13 +14,13 @@ export interface ExpressionKey extends Pick<KeyFace, 'label' | 'textVariant'> {
 const BASIC_KEYS: ExpressionKey[] = [
   { text: 'x', label: 'x', textVariant: 'symbol' },
   { text: '^', label: 'To the power' },
+];
+
+const EXTENDED_KEYS: ExpressionKey[] = [
   { text: '(', label: 'Open bracket' },
   { text: ')', label: 'Close bracket' },
   { text: '+', label: 'Plus' },
   { text: '−', label: 'Minus' },
-];
-
-const EXTENDED_KEYS: ExpressionKey[] = [
   { text: '×', label: 'Multiply' },
   { text: '/', label: 'Divide' },
   { text: '√', label: 'Square root', insertion: '√(' },

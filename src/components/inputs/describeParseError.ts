@@ -35,7 +35,7 @@ export function describeParseError(error: ParseError): string {
     case 'unclosed-bracket':
       return 'A closing bracket is missing';
     case 'unmatched-bracket':
-      return 'This bracket was never opened';
+      return `${quoted} has no matching opening bracket`;
     case 'unexpected-comma':
       return 'A comma can only mark decimals, or separate the two values of pow';
     case 'unexpected-equals':

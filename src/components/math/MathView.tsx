@@ -47,12 +47,14 @@ export function MathView({
         onEvent={event => setHeight(Math.max(1, event.height))}
         height={height}
         fallback={
-          <AppText
-            variant={hasSteps ? 'body' : 'value'}
-            style={[styles.fallback, !hasSteps && styles.centred]}
-          >
-            {text}
-          </AppText>
+          text !== '' && (
+            <AppText
+              variant={hasSteps ? 'body' : 'value'}
+              style={[styles.fallback, !hasSteps && styles.centred]}
+            >
+              {text}
+            </AppText>
+          )
         }
       />
     </View>

@@ -1,0 +1,50 @@
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { useStore } from '../../components/providers/StoreProvider';
+import { useNumberFormat } from '../../components/providers/useNumberFormat';
+import { useWriteActions } from '../../components/providers/useWriteActions';
+import { evaluateForm, type Evaluation } from './evaluateForm';
+import { EMPTY_FORM, listEnteredTexts, type SolverForm } from './solverForm';
+
+export type UpdateForm = (update: (form: SolverForm) => SolverForm) => void;
+
+interface SolverFormState {
+  form: SolverForm;
+  evaluation: Evaluation;
+  /** Its identity is stable, as is that of `editForm`. */
+  updateForm: UpdateForm;
+  /** `updateForm` for a change that `saveEntry` should store. */
+  editForm: UpdateForm;
+  /** Stores the equations if they were edited since the last save and have an answer. */
+  saveEntry: () => Promise<void>;
+}
+
+export function useSolverForm(): SolverFormState {
+  const store = useStore();
+  const format = useNumberFormat();
+  const { reportWrite } = useWriteActions();
+  const [form, updateForm] = useState(EMPTY_FORM);
+  const hasUnsavedEditRef = useRef(false);
+  const evaluation = useMemo(() => evaluateForm(form, format), [form, format]);
+
+  const editForm = useCallback<UpdateForm>(update => {
+    hasUnsavedEditRef.current = true;
+    updateForm(update);
+  }, []);
+
+  async function saveEntry(): Promise<void> {
+    const { outcome } = evaluation;
+    if (!hasUnsavedEditRef.current || outcome.kind === 'prompt') return;
+    hasUnsavedEditRef.current = false;
+    const isSaved = await reportWrite(
+      store.addSolverEntry({
+        mode: form.mode,
+        input: listEnteredTexts(form).join('\n'),
+        decimalSeparator: form.drafts[form.mode].decimalSeparator ?? format.decimalSeparator,
+        resultText: outcome.kind === 'values' ? outcome.summary : outcome.title,
+      }),
+    );
+    if (!isSaved) hasUnsavedEditRef.current = true;
+  }
+
+  return { form, evaluation, updateForm, editForm, saveEntry };
+}
