@@ -1,5 +1,5 @@
-import type { Query } from 'minisearch';
-import { getSearchIndex, WORD_FIELDS } from './searchIndex';
+import { isInName } from './invertedIndex';
+import { getSearchIndex } from './searchIndex';
 
 const CORRECTABLE_TERM = /^[a-z]{4,20}$/;
 const MIN_TWO_EDIT_TERM_LENGTH = 7;
@@ -15,40 +15,40 @@ function listTranspositions(term: string): string[] {
   );
 }
 
-/** Returns the queries that may find the intended word, likeliest first. */
-function listCorrectionQueries(term: string): Query[] {
-  const oneEditQuery = { queries: [{ queries: [term], fuzzy: 1 }, ...listTranspositions(term)] };
-  if (term.length < MIN_TWO_EDIT_TERM_LENGTH) return [oneEditQuery];
+/** Yields lists of words that may hold the intended one, likeliest list first. */
+function* generateCandidateLists(term: string): Generator<string[], void> {
+  const { listSimilarTerms, listPrefixPostings } = getSearchIndex().invertedIndex;
+  yield [...listSimilarTerms(term, 1), ...listTranspositions(term)];
+  if (term.length < MIN_TWO_EDIT_TERM_LENGTH) return;
   // An unfinished word with a typo near its end is many edits from the whole word.
   const prefix = term.slice(0, Math.max(MIN_PREFIX_LENGTH, term.length - IGNORED_SUFFIX_LENGTH));
-  return [oneEditQuery, { queries: [prefix], prefix: true }, { queries: [term], fuzzy: 2 }];
+  yield Array.from(new Set(listPrefixPostings(prefix).map(posting => posting.term)));
+  yield listSimilarTerms(term, 2);
 }
 
-function findMostFrequent(words: readonly string[]): string | undefined {
-  const countsByWord = new Map<string, number>();
-  words.forEach(word => countsByWord.set(word, (countsByWord.get(word) ?? 0) + 1));
-  return Array.from(countsByWord).sort((first, second) => second[1] - first[1])[0]?.[0];
+function countDocuments(word: string): number {
+  return getSearchIndex().invertedIndex.listPostings(word).length;
 }
 
 /** Returns the most frequent of the indexed words that are nearest to a misspelt `term`. */
 export function findCorrection(term: string): string | undefined {
   if (!CORRECTABLE_TERM.test(term)) return undefined;
-  for (const query of listCorrectionQueries(term)) {
-    const words = getSearchIndex()
-      .miniSearch.search(query, { fields: WORD_FIELDS })
-      .flatMap(result => result.terms)
+  for (const candidates of generateCandidateLists(term)) {
+    const [correction] = candidates
+      .filter(word => countDocuments(word) > 0)
       // A typo rarely changes the first letter, except by swapping it with the second.
-      .filter(word => word[0] === term[0] || word.startsWith(term[1] + term[0]));
-    if (words.length > 0) return findMostFrequent(words);
+      .filter(word => word[0] === term[0] || word.startsWith(term[1] + term[0]))
+      .sort((first, second) => countDocuments(second) - countDocuments(first));
+    if (correction) return correction;
   }
   return undefined;
 }
 
 function isSplitCompound(firstPart: string, secondPart: string): boolean {
   if (Math.min(firstPart.length, secondPart.length) < MIN_COMPOUND_PART_LENGTH) return false;
-  return (
-    getSearchIndex().miniSearch.search(firstPart + secondPart, { fields: ['name'] }).length > 0
-  );
+  return getSearchIndex()
+    .invertedIndex.listPostings(firstPart + secondPart)
+    .some(isInName);
 }
 
 /** Joins adjacent terms that a record's name spells as one word, such as wave and length. */

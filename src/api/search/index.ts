@@ -1,2 +1,3 @@
+export { prepareSearchIndex } from './prepareSearchIndex';
 export { searchCatalog } from './searchCatalog';
-export { isSearchIndexReady, prepareSearchIndex } from './searchIndex';
+export { isSearchIndexReady } from './searchIndex';

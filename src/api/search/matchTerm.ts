@@ -1,12 +1,12 @@
-import type { SearchResult } from 'minisearch';
 import { findCorrection } from './correctSpelling';
-import { getSearchIndex, markBigram, WORD_FIELDS } from './searchIndex';
+import { FIELDS, isInName, type Posting } from './invertedIndex';
+import { getSearchIndex, markBigram } from './searchIndex';
 import { getStem } from './terms';
 
 interface DocumentMatch {
   /** About 1 for the whole word in the name; less for other fields and for related words. */
   weight: number;
-  fields: readonly string[];
+  fieldMask: number;
 }
 
 /** How well each document matches one query term. */
@@ -29,13 +29,13 @@ interface WordMatches extends TermMatches {
   confidence: number;
 }
 
-const FIELD_WEIGHTS: Record<string, number> = {
-  name: 1,
-  bigrams: 0.9,
-  keywords: 0.8,
-  details: 0.7,
-  context: 0.25,
-};
+const FIELD_WEIGHTS = [
+  { field: FIELDS.name, weight: 1 },
+  { field: FIELDS.bigrams, weight: 0.9 },
+  { field: FIELDS.keywords, weight: 0.8 },
+  { field: FIELDS.details, weight: 0.7 },
+  { field: FIELDS.context, weight: 0.25 },
+];
 /** The share of its weight that a field adds when the term is in a better field too. */
 const SECONDARY_FIELD_FACTOR = 0.1;
 /** Added to a term's frequency, so that one incidental word cannot outweigh the subject. */
@@ -46,30 +46,27 @@ const CORRECTION_CONFIDENCE = 0.6;
 const MIN_ABBREVIATION_LENGTH = 4;
 
 let previousWords: readonly WordMatches[] = [];
+const weightsByFieldMask: number[] = [];
 
-function getFieldsWeight(fields: readonly string[]): number {
-  let maxWeight = 0;
-  let totalWeight = 0;
-  for (let index = 0; index < fields.length; index++) {
-    maxWeight = Math.max(maxWeight, FIELD_WEIGHTS[fields[index]]);
-    totalWeight += FIELD_WEIGHTS[fields[index]];
-  }
+function getFieldsWeight(fieldMask: number): number {
+  const weights = FIELD_WEIGHTS.map(({ field, weight }) => (fieldMask & field ? weight : 0));
+  const maxWeight = Math.max(...weights);
+  const totalWeight = weights.reduce((sum, weight) => sum + weight);
   return maxWeight + SECONDARY_FIELD_FACTOR * (totalWeight - maxWeight);
 }
 
-/** Weighs each result by its best word, which may be `term` or a word related to it. */
-function weighResults(results: readonly SearchResult[], term: string): TermMatches {
+/** Weighs each document by its best word, which may be `queryTerm` or a word related to it. */
+function weighPostings(postings: readonly Posting[], queryTerm: string): TermMatches {
   const documents = new Map<number, DocumentMatch>();
   let frequency = 0;
-  results.forEach(({ id, match }) => {
-    for (const word in match) {
-      const similarity = word === term ? 1 : RELATED_WORD_SIMILARITY;
-      const weight = similarity * getFieldsWeight(match[word]);
-      const previousWeight = documents.get(id)?.weight ?? 0;
-      if (weight <= previousWeight) continue;
-      documents.set(id, { weight, fields: match[word] });
-      frequency += weight - previousWeight;
-    }
+  postings.forEach(({ term, documentId, fieldMask }) => {
+    weightsByFieldMask[fieldMask] ??= getFieldsWeight(fieldMask);
+    const similarity = term === queryTerm ? 1 : RELATED_WORD_SIMILARITY;
+    const weight = similarity * weightsByFieldMask[fieldMask];
+    const previousWeight = documents.get(documentId)?.weight ?? 0;
+    if (weight <= previousWeight) return;
+    documents.set(documentId, { weight, fieldMask });
+    frequency += weight - previousWeight;
   });
   return {
     documents,
@@ -77,48 +74,46 @@ function weighResults(results: readonly SearchResult[], term: string): TermMatch
   };
 }
 
-function searchBigram(term: string): SearchResult[] {
-  return getSearchIndex().miniSearch.search(markBigram(term), { fields: ['bigrams'] });
+function searchBigram(term: string): readonly Posting[] {
+  return getSearchIndex().invertedIndex.listPostings(markBigram(term));
 }
 
-function searchWholeTerm(term: string): SearchResult[] {
-  const { miniSearch } = getSearchIndex();
-  return miniSearch.search(term, { fields: WORD_FIELDS }).concat(searchBigram(term));
+function searchWholeTerm(term: string): Posting[] {
+  return getSearchIndex().invertedIndex.listPostings(term).concat(searchBigram(term));
 }
 
-function searchInitial(letter: string): SearchResult[] {
-  const { miniSearch, entries } = getSearchIndex();
-  return miniSearch.search(letter, {
-    fields: ['name'],
-    prefix: true,
-    boostDocument: id => (entries[id].nameTerms[0][0] === letter ? 1 : 0),
-  });
+function searchNamePrefix(prefix: string): Posting[] {
+  return getSearchIndex()
+    .invertedIndex.listPrefixPostings(prefix)
+    .filter(isInName)
+    .map(({ term, documentId }) => ({ term, documentId, fieldMask: FIELDS.name }));
 }
 
-function searchTerm(term: string, position: TermPosition): SearchResult[] {
-  const { miniSearch } = getSearchIndex();
+function searchInitial(letter: string): Posting[] {
+  return getSearchIndex()
+    .entries.filter(({ nameTerms }) => nameTerms[0][0] === letter)
+    .map(({ id, nameTerms }) => ({ term: nameTerms[0], documentId: id, fieldMask: FIELDS.name }));
+}
+
+function searchTerm(term: string, position: TermPosition): Posting[] {
   const isPrefix = position !== 'inner' || term.length >= MIN_ABBREVIATION_LENGTH;
   if (!isPrefix || /^\d/.test(term)) return searchWholeTerm(term);
   // The first letter of a further word says too little to change the results.
   if (term.length === 1) return position === 'only' ? searchInitial(term) : [];
-  if (term.length === 2) {
-    return miniSearch
-      .search(term, { fields: ['name'], prefix: true })
-      .concat(searchWholeTerm(term));
-  }
-  return miniSearch
-    .search(getStem(term), { fields: WORD_FIELDS, prefix: true })
+  if (term.length === 2) return searchNamePrefix(term).concat(searchWholeTerm(term));
+  return getSearchIndex()
+    .invertedIndex.listPrefixPostings(getStem(term))
     .concat(searchBigram(term));
 }
 
 /** Matches `typedTerm`, its completions and words with its stem; failing those, its correction. */
 function matchWord(typedTerm: string, position: TermPosition): WordMatches {
-  const typedResults = searchTerm(typedTerm, position);
-  const correction = typedResults.length === 0 ? findCorrection(typedTerm) : undefined;
+  const typedPostings = searchTerm(typedTerm, position);
+  const correction = typedPostings.length === 0 ? findCorrection(typedTerm) : undefined;
   const term = correction ?? typedTerm;
-  const results = correction ? searchWholeTerm(correction) : typedResults;
-  const confidence = correction ? CORRECTION_CONFIDENCE : Math.min(1, results.length);
-  return { ...weighResults(results, term), typedTerm, position, term, confidence };
+  const postings = correction ? searchWholeTerm(correction) : typedPostings;
+  const confidence = correction ? CORRECTION_CONFIDENCE : Math.min(1, postings.length);
+  return { ...weighPostings(postings, term), typedTerm, position, term, confidence };
 }
 
 function getTermPosition(index: number, termCount: number): TermPosition {
@@ -139,5 +134,5 @@ export function matchWords(terms: readonly string[]): readonly WordMatches[] {
 
 /** Matches two joined query terms, as adjacent words or as one word. */
 export function matchBigram(bigram: string): TermMatches {
-  return weighResults(searchWholeTerm(bigram), bigram);
+  return weighPostings(searchWholeTerm(bigram), bigram);
 }

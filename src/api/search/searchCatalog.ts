@@ -1,5 +1,5 @@
 import type { ItemKind, ItemReference } from '../catalog';
-import { removeWeakHits } from './removeWeakHits';
+import { rankHits } from './rankHits';
 import { searchSymbols } from './searchSymbols';
 import { searchWords } from './searchWords';
 import { removeStopWords } from './terms';
@@ -18,7 +18,7 @@ export function searchCatalog(query: string, { kind }: { kind?: ItemKind } = {})
   const hasEqualsSign = text.includes('=');
   const symbolEntries = searchSymbols(hasEqualsSign ? text : removeStopWords(text));
   const isEquation = hasEqualsSign && (symbolEntries.length > 0 || !LONG_WORD.test(text));
-  const wordEntries = isEquation ? [] : removeWeakHits(searchWords(text)).map(hit => hit.entry);
+  const wordEntries = isEquation ? [] : rankHits(searchWords(text)).map(hit => hit.entry);
   const references = Array.from(
     new Set(symbolEntries.concat(wordEntries)),
     entry => entry.reference,

@@ -1,17 +1,8 @@
-import MiniSearch from 'minisearch';
 import type { ItemReference } from '../catalog';
+import { createInvertedIndex, FIELDS, type InvertedIndex } from './invertedIndex';
 import { generateSearchItems, type SearchItem } from './searchItems';
 import { listExpressionKeys, listLiteralKeys } from './symbolKeys';
 import { listTerms } from './terms';
-
-const FIELDS = ['name', 'keywords', 'details', 'context', 'bigrams', 'symbols'] as const;
-
-type Field = (typeof FIELDS)[number];
-
-export const WORD_FIELDS: Field[] = ['name', 'keywords', 'details', 'context'];
-
-/** Each field holds its terms, separated by spaces. `id` is that of its `IndexEntry`. */
-type IndexDocument = Record<Field, string> & { id: number };
 
 /** What ranking needs to know of a document, besides the terms that matched. */
 export interface IndexEntry {
@@ -27,30 +18,20 @@ export interface IndexEntry {
 }
 
 interface SearchIndex {
-  miniSearch: MiniSearch<IndexDocument>;
+  invertedIndex: InvertedIndex;
   entries: IndexEntry[];
 }
 
-const CHUNK_DURATION_MS = 5;
-
-const searchIndex: SearchIndex = {
-  miniSearch: new MiniSearch<IndexDocument>({
-    fields: [...FIELDS],
-    tokenize: text => text.split(' '),
-    processTerm: term => term,
-  }),
-  entries: [],
-};
+const searchIndex: SearchIndex = { invertedIndex: createInvertedIndex(), entries: [] };
 const pendingItems = generateSearchItems();
 let isReady = false;
-let preparation: Promise<void> | undefined;
 
 /** Joins adjacent terms without a separator, so that "half life" also matches "halflife". */
 export function listBigrams(terms: readonly string[]): string[] {
   return terms.slice(1).map((term, index) => terms[index] + term);
 }
 
-/** The marker keeps bigrams out of prefix and fuzzy searches, which would visit each one. */
+/** The marker distinguishes a bigram from the word with the same letters. */
 export function markBigram(bigram: string): string {
   return `#bigram:${bigram}`;
 }
@@ -58,10 +39,6 @@ export function markBigram(bigram: string): string {
 /** Ignores word order, so that "mass of the electron" and "electron mass" have one key. */
 export function createPhraseKey(terms: readonly string[]): string {
   return terms.slice().sort().join(' ');
-}
-
-function joinDistinctTerms(terms: readonly string[]): string {
-  return Array.from(new Set(terms)).join(' ');
 }
 
 function addItem(item: SearchItem): void {
@@ -73,15 +50,13 @@ function addItem(item: SearchItem): void {
     ...equations.flatMap(listExpressionKeys),
   ];
   const id = searchIndex.entries.length;
-  searchIndex.miniSearch.add({
-    id,
-    name: joinDistinctTerms(nameTerms),
-    keywords: joinDistinctTerms(keywordTerms.flat()),
-    details: joinDistinctTerms(listTerms(details.join(' '))),
-    context: joinDistinctTerms(listTerms(context.join(' '))),
-    bigrams: joinDistinctTerms([nameTerms, ...keywordTerms].flatMap(listBigrams).map(markBigram)),
-    symbols: joinDistinctTerms(symbolKeys),
-  });
+  const { addTerms } = searchIndex.invertedIndex;
+  addTerms(id, FIELDS.name, nameTerms);
+  addTerms(id, FIELDS.keywords, keywordTerms.flat());
+  addTerms(id, FIELDS.details, listTerms(details.join(' ')));
+  addTerms(id, FIELDS.context, listTerms(context.join(' ')));
+  addTerms(id, FIELDS.bigrams, [nameTerms, ...keywordTerms].flatMap(listBigrams).map(markBigram));
+  addTerms(id, FIELDS.symbols, symbolKeys);
   searchIndex.entries.push({
     id,
     reference,
@@ -93,7 +68,7 @@ function addItem(item: SearchItem): void {
   });
 }
 
-function addPendingItems(durationMs: number): void {
+export function addPendingItems(durationMs: number): void {
   const deadline = Date.now() + durationMs;
   do {
     const { done, value: item } = pendingItems.next();
@@ -104,20 +79,6 @@ function addPendingItems(durationMs: number): void {
 
 export function isSearchIndexReady(): boolean {
   return isReady;
-}
-
-/** Builds the index in chunks of about `CHUNK_DURATION_MS`, each in its own timer callback. */
-export function prepareSearchIndex(): Promise<void> {
-  if (isReady) return Promise.resolve();
-  preparation ??= new Promise(resolve => {
-    function addChunk(): void {
-      addPendingItems(CHUNK_DURATION_MS);
-      if (isReady) resolve();
-      else setTimeout(addChunk, 0);
-    }
-    setTimeout(addChunk, 0);
-  });
-  return preparation;
 }
 
 /** Returns the complete index, first adding whatever `prepareSearchIndex` has not reached. */

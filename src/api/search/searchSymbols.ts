@@ -2,10 +2,12 @@ import { getSearchIndex, type IndexEntry } from './searchIndex';
 import { listLetterKeys, listLiteralKeys } from './symbolKeys';
 
 function searchKey(key: string, isPrefix: boolean): IndexEntry[] {
-  const { miniSearch, entries } = getSearchIndex();
-  return miniSearch
-    .search(key, { fields: ['symbols'], prefix: isPrefix })
-    .map(result => entries[result.id])
+  const { invertedIndex, entries } = getSearchIndex();
+  const postings = isPrefix
+    ? invertedIndex.listPrefixPostings(key)
+    : invertedIndex.listPostings(key);
+  return postings
+    .map(posting => entries[posting.documentId])
     .sort((first, second) => second.boost - first.boost || first.id - second.id);
 }
 

@@ -1,4 +1,5 @@
 import { joinCompounds } from './correctSpelling';
+import { FIELDS } from './invertedIndex';
 import { matchBigram, matchWords, type TermMatches } from './matchTerm';
 import { createPhraseKey, getSearchIndex, type IndexEntry, listBigrams } from './searchIndex';
 import { listQueryTerms } from './terms';
@@ -40,7 +41,8 @@ function addMatches(
   termMask: number,
   factor: number,
 ): void {
-  matches.documents.forEach(({ weight, fields }, documentId) => {
+  const { name: nameField, details: detailsField } = FIELDS;
+  matches.documents.forEach(({ weight, fieldMask }, documentId) => {
     const total = totals.get(documentId) ?? {
       score: 0,
       termMask: 0,
@@ -49,8 +51,8 @@ function addMatches(
     };
     total.score += factor * weight * matches.rarity;
     total.termMask |= termMask;
-    if (fields.includes('name')) total.nameMatchCount += 1;
-    if (fields.includes('details')) total.detailMatchCount += 1;
+    if (fieldMask & nameField) total.nameMatchCount += 1;
+    if (fieldMask & detailsField) total.detailMatchCount += 1;
     totals.set(documentId, total);
   });
 }
@@ -100,7 +102,7 @@ function createHits(totals: ReadonlyMap<number, MatchTotal>, terms: readonly str
 }
 
 /**
- * Ranks the records that match any word of `query`, best first. Each word scores by its rarity and
+ * Scores the records that match any word of `query`. Each word scores by its rarity and
  * its best field, and adjacent words score again as a pair. The sum is scaled by the share of the
  * query that the record matches, and raised if the matched words are its whole name or keyword.
  */
@@ -115,7 +117,5 @@ export function searchWords(query: string): Hit[] {
   listBigrams(terms).forEach((bigram, index) =>
     addMatches(totals, matchBigram(bigram), 0b11 << index, BIGRAM_FACTOR),
   );
-  return createHits(totals, terms).sort(
-    (first, second) => second.score - first.score || first.entry.id - second.entry.id,
-  );
+  return createHits(totals, terms);
 }

@@ -6,14 +6,17 @@ const MIN_FRACTION_OF_KIND_SCORE = 0.3;
 const LEADING_HIT_COUNT = 5;
 
 /**
- * Takes hits in rank order and drops those far below the best one. After the first
+ * Sorts `hits`, best first, and drops those far below the best one. After the first
  * `LEADING_HIT_COUNT` of its kind, a hit must also match the whole query and score near the best
  * of its kind.
  */
-export function removeWeakHits(hits: readonly Hit[]): Hit[] {
+export function rankHits(hits: readonly Hit[]): Hit[] {
+  const bestScore = hits.reduce((best, { score }) => (score > best ? score : best), 0);
+  const rankedHits = hits
+    .filter(({ score }) => score >= MIN_FRACTION_OF_BEST_SCORE * bestScore)
+    .sort((first, second) => second.score - first.score || first.entry.id - second.entry.id);
   const statisticsByKind = new Map<ItemKind, { bestScore: number; hitCount: number }>();
-  return hits.filter(({ entry, score, isComplete }) => {
-    if (score < MIN_FRACTION_OF_BEST_SCORE * hits[0].score) return false;
+  return rankedHits.filter(({ entry, score, isComplete }) => {
     const statistics = statisticsByKind.get(entry.reference.kind) ?? {
       bestScore: score,
       hitCount: 0,

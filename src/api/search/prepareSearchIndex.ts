@@ -1,0 +1,20 @@
+// Home refers to this module when it mounts. The index and minisearch load with the first call.
+import { addPendingItems, isSearchIndexReady } from './searchIndex';
+
+const CHUNK_DURATION_MS = 5;
+
+let preparation: Promise<void> | undefined;
+
+/** Builds the index in chunks of about `CHUNK_DURATION_MS`, each in its own timer callback. */
+export function prepareSearchIndex(): Promise<void> {
+  if (isSearchIndexReady()) return Promise.resolve();
+  preparation ??= new Promise(resolve => {
+    function addChunk(): void {
+      addPendingItems(CHUNK_DURATION_MS);
+      if (isSearchIndexReady()) resolve();
+      else setTimeout(addChunk, 0);
+    }
+    setTimeout(addChunk, 0);
+  });
+  return preparation;
+}
