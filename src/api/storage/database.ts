@@ -52,7 +52,7 @@ export function createDatabase(repository: Repository): Database {
     getCollections: () => collections,
 
     async readAll() {
-      await Promise.allSettled(COLLECTION_NAMES.map(readCollection));
+      await Promise.all(COLLECTION_NAMES.map(name => readCollection(name).catch(() => {})));
     },
 
     async writeChange(name, change) {

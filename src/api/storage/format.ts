@@ -17,6 +17,8 @@ type DecodeResult<Item> =
   | { status: 'corrupt'; text: string }
   | { status: 'newer-version' };
 
+type ValidatedRecords<Item> = Pick<Collection<Item>, 'records' | 'invalidRecords'>;
+
 /** `text` is null for a key that has no value. */
 export function decodeCollection<Item>(
   text: string | null,
@@ -26,14 +28,39 @@ export function decodeCollection<Item>(
   const value = parseJson(text);
   if (v.is(newerVersionSchema, value)) return { status: 'newer-version' };
   if (!v.is(storedValueSchema, value)) return { status: 'corrupt', text };
+  return { status: 'ok', collection: createLazyCollection(value.records, recordSchema) };
+}
 
+function validateRecords<Item>(
+  storedRecords: readonly unknown[],
+  recordSchema: v.GenericSchema<Item>,
+): ValidatedRecords<Item> {
   const records: Item[] = [];
   const invalidRecords: unknown[] = [];
-  for (const record of value.records) {
+  for (const record of storedRecords) {
     if (v.is(recordSchema, record)) records.push(record);
     else invalidRecords.push(record);
   }
-  return { status: 'ok', collection: { records, invalidRecords, undoRecords: [] } };
+  return { records, invalidRecords };
+}
+
+/** Validates `storedRecords` on first access, so that a long History does not delay start-up. */
+function createLazyCollection<Item>(
+  storedRecords: readonly unknown[],
+  recordSchema: v.GenericSchema<Item>,
+): Collection<Item> {
+  let validated: ValidatedRecords<Item> | undefined;
+  const getValidated = (): ValidatedRecords<Item> =>
+    (validated ??= validateRecords(storedRecords, recordSchema));
+  return {
+    get records() {
+      return getValidated().records;
+    },
+    get invalidRecords() {
+      return getValidated().invalidRecords;
+    },
+    undoRecords: [],
+  };
 }
 
 export function encodeCollection({ records, invalidRecords }: Collection<unknown>): string {

@@ -67,12 +67,14 @@ export interface Store {
 export function createStore(repository: Repository): Store {
   const database = createOptimisticDatabase(createDatabase(repository), publishState);
   const listeners = new Set<() => void>();
-  let state = selectUserData(database.getCollections());
+  let collections = database.getCollections();
+  let state = selectUserData(collections);
 
   function publishState(): void {
-    const nextState = selectUserData(database.getCollections());
-    if (COLLECTION_NAMES.every(name => nextState[name] === state[name])) return;
-    state = nextState;
+    const nextCollections = database.getCollections();
+    if (COLLECTION_NAMES.every(name => nextCollections[name] === collections[name])) return;
+    collections = nextCollections;
+    state = selectUserData(collections);
     listeners.forEach(listener => listener());
   }
 
@@ -117,11 +119,18 @@ export function createStore(repository: Repository): Store {
   };
 }
 
+/** The lists that can be long are getters, because the first access validates their records. */
 function selectUserData(collections: Collections): UserData {
   return {
-    favourites: collections.favourites.records,
-    calculations: collections.calculations.records,
-    plots: collections.plots.records,
+    get favourites() {
+      return collections.favourites.records;
+    },
+    get calculations() {
+      return collections.calculations.records;
+    },
+    get plots() {
+      return collections.plots.records;
+    },
     solverEntries: collections.solverEntries.records,
     recentItems: collections.recentItems.records,
     settings: getSettings(collections.settings),

@@ -7,6 +7,6 @@ export type TitleResult = { status: 'ok'; title: string } | { status: 'empty' | 
 export function validateTitle(text: string): TitleResult {
   const title = text.replace(/\s+/g, ' ').trim();
   if (title === '') return { status: 'empty' };
-  if (Array.from(title).length > MAX_TITLE_LENGTH) return { status: 'too-long' };
-  return { status: 'ok', title };
+  const isTooLong = title.length > MAX_TITLE_LENGTH && Array.from(title).length > MAX_TITLE_LENGTH;
+  return isTooLong ? { status: 'too-long' } : { status: 'ok', title };
 }
