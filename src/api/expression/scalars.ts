@@ -2,7 +2,7 @@ import type { BinaryOperator, Expression, FunctionName } from './types';
 
 export type RealFunction = (x: number) => number;
 
-const { abs, cbrt, cos, pow, sin, tan } = Math;
+const { abs, cbrt, cos, pow, sin } = Math;
 
 /** An angle within this relative distance of a non-zero multiple of π/2 is that multiple. */
 const ANGLE_TOLERANCE = 3 * Number.EPSILON;
@@ -25,7 +25,8 @@ function createExactAtZeros(evaluate: RealFunction): RealFunction {
 }
 
 function evaluateTangent(angle: number): number {
-  const tangent = tan(angle);
+  // In some C libraries, Math.tan is 400 times slower beside a zero or a pole.
+  const tangent = sin(angle) / cos(angle);
   const isNearerPole = tangent > 1 || tangent < -1;
   const value = isNearerPole ? 1 / tangent : tangent;
   if (value > MAX_RESIDUE || value < MIN_RESIDUE || !isResidue(value, angle)) return tangent;

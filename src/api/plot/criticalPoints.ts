@@ -1,5 +1,6 @@
+import { findSignChange } from '../algebra';
 import type { RealFunction } from '../expression';
-import { findBoundary, type Grid } from './grid';
+import type { Grid } from './grid';
 
 /** Narrows an interval to 3e-11 of its width. */
 const TERNARY_SEARCH_COUNT = 60;
@@ -15,11 +16,6 @@ function findMinimum(evaluate: RealFunction, low: number, high: number): number 
   return low + (high - low) / 2;
 }
 
-function findSignChange(term: RealFunction, start: number, end: number): number {
-  const sign = Math.sign(term(start));
-  return findBoundary(x => sign * term(x) >= 0, start, end);
-}
-
 /** Searches a dip of |term| between two samples of one sign, which may touch or cross zero. */
 function searchDip(term: RealFunction, low: number, high: number): number[] {
   const sign = Math.sign(term(low));
@@ -31,9 +27,14 @@ function searchDip(term: RealFunction, low: number, high: number): number[] {
 
 /**
  * Returns each x at which `term` is zero or has a local minimum of magnitude. The search extends
- * one step past each end of `grid`, because a pole just outside it also causes a spike.
+ * one step past each end of `grid`, because a pole just outside it also causes a spike. It
+ * stops once it has `maxCount` points.
  */
-export function findCriticalPoints(term: RealFunction, { xMin, step, count }: Grid): number[] {
+export function findCriticalPoints(
+  term: RealFunction,
+  { xMin, step, count }: Grid,
+  maxCount: number,
+): number[] {
   const criticalPoints: number[] = [];
   let beforePrevious = NaN;
   let previous = NaN;
@@ -58,6 +59,7 @@ export function findCriticalPoints(term: RealFunction, { xMin, step, count }: Gr
       ) {
         criticalPoints.push(...searchDip(term, x - 2 * step, x));
       }
+      if (criticalPoints.length >= maxCount) break;
     }
     beforePrevious = previous;
     previous = value;

@@ -34,7 +34,7 @@ function getSufficientCount(term: Expression, { xMin, xMax }: Grid): number {
  * The grid on which to search for the zeros of `term`. A quadratic has one turning point and a
  * sinusoid a known period, so a grid coarser than the plot's misses none of their zeros.
  */
-export function getSearchGrid(term: Expression, grid: Grid): Grid {
-  const count = getSufficientCount(term, grid);
+export function getSearchGrid(term: Expression, grid: Grid, maxCount: number): Grid {
+  const count = Math.min(getSufficientCount(term, grid), maxCount);
   return count < grid.count ? createGrid(grid.xMin, grid.xMax, count) : grid;
 }

@@ -19,8 +19,11 @@ interface Run {
   breakAfter?: number;
 }
 
-/** Bounds the count of critical points times the count of nodes, and so the running time. */
-const CRITICAL_POINT_BUDGET = 20_000;
+// These two budgets bound the running time.
+/** The count of critical points, or of runs extended to their breaks, times the count of nodes. */
+const REFINEMENT_BUDGET = 20_000;
+/** The count of samples in each search for critical points, times the count of nodes searched. */
+const SEARCH_BUDGET = 400_000;
 const NO_EDGE: Edge = { points: [], isPole: false };
 
 /** Samples the curve at each critical point within a step of `grid`. A break has a non-finite y. */
@@ -28,14 +31,18 @@ function sampleCriticalPoints(
   expression: Expression,
   evaluate: RealFunction,
   grid: Grid,
+  maxCount: number,
 ): PlotPoint[] {
   const { xMin, xMax, step } = grid;
-  const maxCount = CRITICAL_POINT_BUDGET / countNodes(expression);
+  const terms = listCriticalTerms(expression);
+  const termNodeCount = terms.reduce((sum, term) => sum + countNodes(term.expression), 0);
   const points: PlotPoint[] = [];
-  for (const { expression: term, isSingular } of listCriticalTerms(expression)) {
-    if (points.length >= maxCount) break;
-    for (const x of findCriticalPoints(compileExpression(term, 'x'), getSearchGrid(term, grid))) {
-      if (points.length < maxCount && xMin - x <= step && x - xMax <= step) {
+  for (const { expression: term, isSingular } of terms) {
+    const remainingCount = maxCount - points.length;
+    if (remainingCount <= 0) break;
+    const searchGrid = getSearchGrid(term, grid, Math.ceil(SEARCH_BUDGET / termNodeCount));
+    for (const x of findCriticalPoints(compileExpression(term, 'x'), searchGrid, remainingCount)) {
+      if (xMin - x <= step && x - xMax <= step) {
         points.push({ x, y: isSingular ? findLimit(evaluate, x, step) : evaluate(x) });
       }
     }
@@ -92,6 +99,7 @@ function buildSegment(
   { points, breakBefore, breakAfter }: Run,
   evaluate: RealFunction,
   { xMin, xMax, step }: Grid,
+  isExtended: boolean,
 ): Segment {
   const minX = breakBefore ?? -Infinity;
   const maxX = breakAfter ?? Infinity;
@@ -99,7 +107,9 @@ function buildSegment(
   // A sample that misses a pole only by rounding has a meaningless value, such as 1e17.
   trimPoints(points, minX + POLE_CLEARANCE * scale, maxX - POLE_CLEARANCE * scale);
   const extendLine = (end: PlotPoint | undefined, breakX: number | undefined): Edge =>
-    end && breakX !== undefined ? approachEdge(evaluate, end.x, breakX, scale) : NO_EDGE;
+    isExtended && end && breakX !== undefined
+      ? approachEdge(evaluate, end.x, breakX, scale)
+      : NO_EDGE;
   const head = extendLine(points[0], breakBefore);
   const tail = extendLine(points[points.length - 1], breakAfter);
   const extendedPoints = [...head.points].reverse().concat(points, tail.points);
@@ -110,7 +120,9 @@ function buildSegment(
 /** Samples `expression`, a function of x, as polylines that never cross a discontinuity. */
 export function traceCurve(expression: Expression, grid: Grid): Segment[] {
   const evaluate = compileExpression(expression, 'x');
-  return listRuns(evaluate, grid, sampleCriticalPoints(expression, evaluate, grid))
-    .map(run => buildSegment(run, evaluate, grid))
+  const maxRefinedCount = Math.ceil(REFINEMENT_BUDGET / countNodes(expression));
+  const criticalPoints = sampleCriticalPoints(expression, evaluate, grid, maxRefinedCount);
+  return listRuns(evaluate, grid, criticalPoints)
+    .map((run, index) => buildSegment(run, evaluate, grid, index <= maxRefinedCount))
     .filter(segment => segment.points.length > 0);
 }
