@@ -3,12 +3,21 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { listUncreditedPackages } from './licences';
+import { listStartupModules } from './listStartupModules';
+import {
+  bundleRelease,
+  getHermesToolPath,
+  type Platform,
+  runReactNative,
+} from './reactNativeTools';
 
 const OUTPUT_DIRECTORY = 'build/phone';
-const CLI_PATH = 'node_modules/react-native/cli.js';
-const PLATFORMS = ['android', 'ios'] as const;
+const PLATFORMS: readonly Platform[] = ['android', 'ios'];
 const MAX_BYTECODE_BYTES = 4_500_000;
-const DEVELOPMENT_DIRECTORIES = ['dev', 'test', 'node_modules/react-native-web'];
+const DEVELOPMENT_DIRECTORIES = ['bench', 'dev', 'test', 'node_modules/react-native-web'];
+/** The parser, the WebView pages, the search index and the solvers load after Home has appeared. */
+const DEFERRED_MODULES =
+  /mathjsParser|Page\.json|minisearch|searchIndex|api[/\\](algebra|calculator|solver|plot)/;
 
 const NATIVE_LIBRARIES = [
   '@react-native-async-storage/async-storage',
@@ -22,26 +31,12 @@ const NATIVE_LIBRARIES = [
   'react-native-webview',
 ];
 
-const HERMES_COMPILER_PATHS: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'node_modules/hermes-compiler/hermesc/osx-bin/hermesc',
-  linux: 'node_modules/hermes-compiler/hermesc/linux64-bin/hermesc',
-  win32: 'node_modules/hermes-compiler/hermesc/win64-bin/hermesc.exe',
-};
-
-type Platform = (typeof PLATFORMS)[number];
-
 interface AutolinkingConfig {
   dependencies: Partial<Record<string, { platforms: Record<Platform, object | null> }>>;
 }
 
-function runReactNative(command: string, options: Record<string, string>): void {
-  const optionArguments = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
-  execFileSync(process.execPath, [CLI_PATH, command, ...optionArguments], { stdio: 'inherit' });
-}
-
 function checkAutolinking(): void {
-  const configJson = execFileSync(process.execPath, [CLI_PATH, 'config'], { encoding: 'utf8' });
-  const { dependencies }: AutolinkingConfig = JSON.parse(configJson);
+  const { dependencies }: AutolinkingConfig = JSON.parse(runReactNative('config'));
   for (const platform of PLATFORMS) {
     const unlinkedNames = NATIVE_LIBRARIES.filter(name => !dependencies[name]?.platforms[platform]);
     if (unlinkedNames.length > 0) {
@@ -56,13 +51,12 @@ function checkCodegen(): void {
   console.log('codegen: every native specification accepted');
 }
 
-function checkBundledModules(sourceMapPath: string): void {
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+function checkBundledModules(bundlePath: string, sources: string[]): void {
   const developmentModules = DEVELOPMENT_DIRECTORIES.flatMap(directory =>
     sources.filter(source => path.resolve(source).startsWith(path.resolve(directory) + path.sep)),
   );
   if (developmentModules.length > 0) {
-    throw new Error(`${sourceMapPath} lists development modules: ${developmentModules.join(', ')}`);
+    throw new Error(`${bundlePath} contains development modules: ${developmentModules.join(', ')}`);
   }
   const uncreditedPackages = listUncreditedPackages(sources);
   if (uncreditedPackages.length > 0) {
@@ -70,36 +64,36 @@ function checkBundledModules(sourceMapPath: string): void {
   }
 }
 
+async function checkStartupModules(bundlePath: string, sources: string[]): Promise<void> {
+  const modulePaths = await listStartupModules(readFileSync(bundlePath, 'utf8'), sources);
+  const deferredPaths = modulePaths.filter(modulePath => DEFERRED_MODULES.test(modulePath));
+  if (deferredPaths.length > 0) {
+    throw new Error(`${bundlePath} loads deferred modules for Home: ${deferredPaths.join(', ')}`);
+  }
+  console.log(`${bundlePath}: Home loads ${modulePaths.length} of ${sources.length} modules`);
+}
+
 /** Uses the flags of React Native's Gradle and Xcode builds. */
 function compileBytecode(bundlePath: string, bytecodePath: string): void {
-  const compilerPath = HERMES_COMPILER_PATHS[process.platform];
-  if (!compilerPath) throw new Error(`hermesc has no binary for platform "${process.platform}"`);
+  const compilerPath = getHermesToolPath('node_modules/hermes-compiler/hermesc', 'hermesc');
   const flags = ['-O', '-w', '-emit-binary', '-output-source-map'];
-  execFileSync(path.resolve(compilerPath), [...flags, '-out', bytecodePath, bundlePath]);
+  execFileSync(compilerPath, [...flags, '-out', bytecodePath, bundlePath]);
 }
 
 function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1e6).toFixed(2)} MB`;
 }
 
-/** Returns a line that reports the sizes. */
-function buildPlatform(platform: Platform): string {
+async function buildPlatform(platform: Platform): Promise<void> {
   const platformDirectory = `${OUTPUT_DIRECTORY}/${platform}`;
   const bundlePath = `${platformDirectory}/index.bundle`;
-  const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = `${platformDirectory}/index.hbc`;
   mkdirSync(platformDirectory, { recursive: true });
 
-  runReactNative('bundle', {
-    platform,
-    dev: 'false',
-    minify: 'false',
-    'entry-file': 'index.js',
-    'bundle-output': bundlePath,
-    'sourcemap-output': sourceMapPath,
-    'assets-dest': platformDirectory,
-  });
-  checkBundledModules(sourceMapPath);
+  bundleRelease(platform, 'index.js', bundlePath);
+  const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  checkBundledModules(bundlePath, sources);
+  await checkStartupModules(bundlePath, sources);
   compileBytecode(bundlePath, bytecodePath);
 
   const bundleSize = formatMegabytes(statSync(bundlePath).size);
@@ -109,10 +103,14 @@ function buildPlatform(platform: Platform): string {
       `${bytecodePath} has ${bytecodeBytes} bytes; the limit is ${MAX_BYTECODE_BYTES}`,
     );
   }
-  return `${platform}: bundle ${bundleSize}, bytecode ${formatMegabytes(bytecodeBytes)}`;
+  console.log(`${platform}: bundle ${bundleSize}, bytecode ${formatMegabytes(bytecodeBytes)}`);
 }
 
-rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
-checkAutolinking();
-checkCodegen();
-console.log(PLATFORMS.map(buildPlatform).join('\n'));
+async function buildPhone(): Promise<void> {
+  rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+  checkAutolinking();
+  checkCodegen();
+  for (const platform of PLATFORMS) await buildPlatform(platform);
+}
+
+void buildPhone();
