@@ -58,23 +58,40 @@ function readVariable(record: VariableRecord): FormulaVariable {
   return { ...record, allowedUnits: record.allowedUnits ?? listCategoryUnitIds(record.siUnit) };
 }
 
-const formulas: readonly Formula[] = (subtopicFiles as SubtopicFile[]).flatMap(file =>
-  file.formulas.map(record => ({
-    ...record,
-    topic: file.topic,
-    subtopic: file.subtopic,
-    variables: record.variables.map(readVariable),
-  })),
-);
-const formulasById = new Map(formulas.map(formula => [formula.id, formula]));
+const files = subtopicFiles as SubtopicFile[];
+const formulasByFile = new Map<SubtopicFile, Formula[]>();
+const filesByFormulaId = new Map<string, SubtopicFile>();
+files.forEach(file => file.formulas.forEach(({ id }) => filesByFormulaId.set(id, file)));
+let allFormulas: readonly Formula[] | undefined;
+
+/** Completes a file's records on first use. Completing every file takes longer than a frame. */
+function listFileFormulas(file: SubtopicFile): Formula[] {
+  const formulas =
+    formulasByFile.get(file) ??
+    file.formulas.map(record => ({
+      ...record,
+      topic: file.topic,
+      subtopic: file.subtopic,
+      variables: record.variables.map(readVariable),
+    }));
+  formulasByFile.set(file, formulas);
+  return formulas;
+}
+
+/** As `listFormulas`, for a caller that spreads its work over several frames. */
+export function* generateFormulas(): Generator<Formula, void> {
+  for (const file of files) yield* listFileFormulas(file);
+}
 
 export function listFormulas(): readonly Formula[] {
-  return formulas;
+  allFormulas ??= Array.from(generateFormulas());
+  return allFormulas;
 }
 
 /** Looks up an id from stored data, which may have left the catalogue. */
 export function findFormula(formulaId: string): Formula | undefined {
-  return formulasById.get(formulaId);
+  const file = filesByFormulaId.get(formulaId);
+  return file && listFileFormulas(file).find(formula => formula.id === formulaId);
 }
 
 export function getFormula(formulaId: string): Formula {

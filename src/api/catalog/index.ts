@@ -11,7 +11,7 @@ export { getGridPosition, GROUP_COUNT, PERIOD_COUNT } from './elementGrid';
 export { getElementQualifiers, ICE_POINT_K } from './elementQualifiers';
 export { findElement, getElement, listElements } from './elements';
 export type { ChemicalElement } from './elements';
-export { findFormula, getFormula, getVariable, listFormulas } from './formulas';
+export { findFormula, generateFormulas, getFormula, getVariable, listFormulas } from './formulas';
 export type { Formula, FormulaVariable } from './formulas';
 export { findGreekLetter, listGreekLetters } from './greekLetters';
 export type { GreekLetter } from './greekLetters';

@@ -3,13 +3,13 @@ import {
   type ChemicalElement,
   type Constant,
   type Formula,
+  generateFormulas,
   getVariable,
   type GreekLetter,
   type ItemReference,
   listBodies,
   listConstants,
   listElements,
-  listFormulas,
   listGreekLetters,
   listUnits,
   type Unit,
@@ -131,5 +131,5 @@ export function* generateSearchItems(): Generator<SearchItem, void> {
   for (const element of listElements()) yield describeElement(element);
   for (const unit of listUnits()) yield describeUnit(unit);
   for (const constant of listConstants()) yield describeConstant(constant);
-  for (const formula of listFormulas()) yield describeFormula(formula);
+  for (const formula of generateFormulas()) yield describeFormula(formula);
 }

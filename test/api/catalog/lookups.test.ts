@@ -29,3 +29,10 @@ test.each([
 ])('%s names an unknown %s in its error', (functionName, parameterName) => {
   expect(() => catalog[functionName]('removed')).toThrow(`${parameterName} "removed"`);
 });
+
+test('findFormula returns the objects that listFormulas holds', () => {
+  const copies = catalog
+    .listFormulas()
+    .filter(formula => catalog.findFormula(formula.id) !== formula);
+  expect(copies).toEqual([]);
+});
