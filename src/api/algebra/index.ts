@@ -1,4 +1,3 @@
-export { findSignChange } from './numeric/refine';
 export { explainSolution } from './rearrange/explain';
 export type { Explanation } from './rearrange/explain';
 export type { DisplayHints } from './rearrange/types';

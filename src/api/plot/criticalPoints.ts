@@ -1,6 +1,5 @@
-import { findSignChange } from '../algebra';
 import type { RealFunction } from '../expression';
-import type { Grid } from './grid';
+import { findBoundary, type Grid } from './grid';
 
 /** Narrows an interval to 3e-11 of its width. */
 const TERNARY_SEARCH_COUNT = 60;
@@ -14,6 +13,11 @@ function findMinimum(evaluate: RealFunction, low: number, high: number): number 
     else low += third;
   }
   return low + (high - low) / 2;
+}
+
+function findSignChange(term: RealFunction, start: number, end: number): number {
+  const sign = Math.sign(term(start));
+  return findBoundary(x => sign * term(x) >= 0, start, end);
 }
 
 /** Searches a dip of |term| between two samples of one sign, which may touch or cross zero. */

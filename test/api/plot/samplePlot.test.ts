@@ -115,3 +115,21 @@ describe('samplePlot', () => {
     );
   });
 });
+
+it('bounds the evaluations of 49 nested tangents', () => {
+  const cosine = Math.cos;
+  let callCount = 0;
+  // A jest.fn would record the arguments of millions of calls.
+  Math.cos = angle => {
+    callCount += 1;
+    return cosine(angle);
+  };
+  jest.isolateModules(() => {
+    const plot = jest.requireActual('../../../src/api/plot');
+    Math.cos = cosine;
+    const expression = `${'tan('.repeat(49)}x${')'.repeat(49)}`;
+    plot.samplePlot({ expression, xMin: -10, xMax: 10, samples: 2000 });
+  });
+  expect(callCount).toBeGreaterThan(0);
+  expect(callCount).toBeLessThan(3_000_000);
+});
