@@ -1,6 +1,12 @@
 import { compileExpression, evaluateExpression, type Expression } from '../expression';
 import { MAX_ROOT_COUNT } from './selectRoots';
-import { containsSymbol, createResidual, listNodes, listOperands } from './tree';
+import {
+  containsSymbol,
+  createResidual,
+  listNodes,
+  listOperands,
+  serializeExpression,
+} from './tree';
 import type { Problem } from './types';
 
 const { abs, floor, ceil, round } = Math;
@@ -14,11 +20,12 @@ function findPhase(expression: Expression): Expression | undefined {
   return isPeriodic ? expression.argument : undefined;
 }
 
-/** The arguments of sin, cos and tan that contain the unknown. */
+/** The distinct arguments of sin, cos and tan that contain the unknown. */
 export function listPhases({ equation, unknown }: Problem): Expression[] {
-  return listNodes(createResidual(equation))
+  const phases = listNodes(createResidual(equation))
     .flatMap(node => findPhase(node) ?? [])
     .filter(phase => containsSymbol(phase, unknown));
+  return Array.from(new Map(phases.map(phase => [serializeExpression(phase), phase])).values());
 }
 
 /** The derivative of `expression` by the unknown if it is linear in it, otherwise NaN. */

@@ -91,8 +91,16 @@ export function listNodes(expression: Expression, nodes: Expression[] = []): Exp
 }
 
 export function containsSymbol(expression: Expression, name: string): boolean {
-  if (expression.type === 'symbol') return expression.name === name;
-  return listOperands(expression).some(operand => containsSymbol(operand, name));
+  switch (expression.type) {
+    case 'binary':
+      return containsSymbol(expression.left, name) || containsSymbol(expression.right, name);
+    case 'negation':
+      return containsSymbol(expression.operand, name);
+    case 'call':
+      return containsSymbol(expression.argument, name);
+    default:
+      return expression.type === 'symbol' && expression.name === name;
+  }
 }
 
 /** Replaces each outermost node for which `findReplacement` returns an expression. */
@@ -125,7 +133,7 @@ export function serializeExpression(expression: Expression): string {
     case 'call':
       return `${expression.name}(${serializeExpression(expression.argument)})`;
     case 'binary':
-      return `(${listOperands(expression).map(serializeExpression).join(expression.operator)})`;
+      return `(${serializeExpression(expression.left)}${expression.operator}${serializeExpression(expression.right)})`;
     default:
       return expression.name;
   }

@@ -1,7 +1,9 @@
 import { type Constant, type Formula, getConstant, type Quantity } from '../catalog';
-import { getEquation, listSymbols } from '../expression';
+import { getEquation, listSymbols, memoize } from '../expression';
 import type { InputError } from './types';
 import { readInput } from './variables';
+
+const MAX_CACHED_FORMULAS = 8;
 
 interface KnownValues {
   /** The SI value of each valid input and of each constant, by symbol. */
@@ -10,12 +12,12 @@ interface KnownValues {
 }
 
 /** The constants in `formula.expression`, in order of appearance. */
-export function listFormulaConstants(formula: Formula): Constant[] {
+export const listFormulaConstants = memoize((formula: Formula): readonly Constant[] => {
   const { left, right } = getEquation(formula.expression);
   return Array.from(new Set([left, right].flatMap(listSymbols)))
     .filter(symbol => !formula.variables.some(variable => variable.symbol === symbol))
     .map(getConstant);
-}
+}, MAX_CACHED_FORMULAS);
 
 /** Reads an input for every variable of `formula` other than `solveFor`. */
 export function readKnownValues(

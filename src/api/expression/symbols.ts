@@ -1,4 +1,5 @@
 import { findGreekLetter } from './greekLetters';
+import { memoize } from './memoize';
 import { findSubscriptForm } from './scriptCharacters';
 
 /** As the left factor of a product, this symbol is the sign ±; its value is 1 or -1. */
@@ -22,6 +23,8 @@ interface Glyph {
   latex: string;
   speech: string;
 }
+
+const MAX_CACHED_SYMBOLS = 64;
 
 const BASE_GLYPHS = new Map<string, Glyph>([
   ['emf', { text: 'ℰ', latex: '\\mathcal{E}', speech: 'EMF' }],
@@ -73,9 +76,10 @@ function printUnicode(name: string, printSubscript: (subscript: string) => strin
 }
 
 /** Returns symbol markup, which is Unicode text with `_{…}` and `^{…}` groups: `θ_{1}`. */
-export function formatSymbol(name: string): string {
-  return printUnicode(name, subscript => `_{${subscript}}`);
-}
+export const formatSymbol = memoize(
+  (name: string): string => printUnicode(name, subscript => `_{${subscript}}`),
+  MAX_CACHED_SYMBOLS,
+);
 
 export function splitSymbolMarkup(markup: string): SymbolMarkupPart[] {
   return markup
@@ -89,23 +93,23 @@ export function splitSymbolMarkup(markup: string): SymbolMarkupPart[] {
 }
 
 /** Plain Unicode: `v₀`, `vᵣₘₛ`. A subscript that Unicode lacks stays on the line: `kB`, `R(eq)`. */
-export function printSymbolText(name: string): string {
+export const printSymbolText = memoize((name: string): string => {
   return printUnicode(name, subscript => {
     if (subscript === '1/2') return '½';
     return findSubscriptForm(subscript) ?? (subscript.length === 1 ? subscript : `(${subscript})`);
   });
-}
+}, MAX_CACHED_SYMBOLS);
 
 /** Wraps a LaTeX subscript or superscript in braces unless it is a single token. */
 export function groupLatexScript(latex: string): string {
   return /^(\w|\\[A-Za-z]+)$/.test(latex) ? latex : `{${latex}}`;
 }
 
-export function printSymbolLatex(name: string): string {
+export const printSymbolLatex = memoize((name: string): string => {
   const { isDifference, base, subscripts, isPrimed } = spellSymbol(name, 'latex');
   const subscript = subscripts.length > 0 ? `_${groupLatexScript(subscripts.join(','))}` : '';
   return (isDifference ? '\\Delta ' : '') + base + subscript + (isPrimed ? "'" : '');
-}
+}, MAX_CACHED_SYMBOLS);
 
 /** `Delta_t_0` → "delta t sub 0". */
 export function printSymbolSpeech(name: string): string {

@@ -45,9 +45,9 @@ function getSumRemainder(left: number, right: number, sum: number): number {
 
 /** Normalises `high + low`. A `low` that overflowed is dropped. */
 export function createEstimate(high: number, low: number, error: number): Estimate {
-  if (Number.isNaN(high)) return UNDEFINED;
-  if (!Number.isFinite(low) || !Number.isFinite(high)) return { value: high, low: 0, error };
   const value = high + low;
+  if (!Number.isFinite(value))
+    return Number.isNaN(high) ? UNDEFINED : { value: high, low: 0, error };
   return { value, low: getSumRemainder(high, low, value), error: error + 2 * EPSILON * abs(low) };
 }
 

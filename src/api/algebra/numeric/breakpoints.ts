@@ -1,7 +1,7 @@
-import type { Equation, Expression } from '../../expression';
+import { type Equation, type Expression, memoize } from '../../expression';
 import { isWithinBounds, MAX_ROOT_COUNT, sortDistinct, takeByMagnitude } from '../selectRoots';
 import { executePlan } from '../symbolic/executePlan';
-import { createPlan } from '../symbolic/plan';
+import { createPlan, type Plan } from '../symbolic/plan';
 import {
   containsSymbol,
   createCall,
@@ -18,6 +18,13 @@ import { listRoots, scanGrid } from './scan';
 
 const MAX_CONDITION_COUNT = 8;
 export const MAX_BREAKPOINT_COUNT = MAX_ROOT_COUNT + 4;
+const MAX_CACHED_EQUATIONS = 4;
+const MAX_CACHED_UNKNOWNS = 4;
+
+interface Condition {
+  equation: Equation;
+  plan: Plan | undefined;
+}
 
 function equateWith(left: Expression, ...values: number[]): Equation[] {
   return values.map(value => ({ left, right: createNumber(value) }));
@@ -48,37 +55,51 @@ function listZeroFactorConditions(node: Expression): Equation[] {
   return hasOperator(node, '*') || hasOperator(node, '/') ? listZeroConditions(node, false) : [];
 }
 
-/** A problem for each distinct condition on the unknown that `listConditions` gives. */
-function listSubproblems(
-  problem: Problem,
+/** Plans each distinct condition on `unknown` that `listConditions` gives. */
+function planConditions(
+  nodes: readonly Expression[],
+  unknown: string,
   listConditions: (node: Expression) => Equation[],
-): Problem[] {
-  const conditions = listNodes(createResidual(problem.equation))
+): Condition[] {
+  const conditions = nodes
     .flatMap(listConditions)
-    .filter(({ left }) => containsSymbol(left, problem.unknown));
+    .filter(({ left }) => containsSymbol(left, unknown));
   const conditionsByKey = new Map(
     conditions.map(condition => [serializeExpression(createResidual(condition)), condition]),
   );
   const equations = Array.from(conditionsByKey.values()).slice(0, MAX_CONDITION_COUNT);
-  return equations.map(equation => ({ ...problem, equation }));
+  return equations.map(equation => ({ equation, plan: createPlan(equation, unknown) }));
 }
 
-function findSymbolicRoots(problem: Problem): number[] | undefined {
-  const plan = createPlan(problem.equation, problem.unknown);
-  return plan && executePlan(plan, problem)?.candidates.map(({ root }) => root.value);
+const getConditionPlanner = memoize((equation: Equation) => {
+  const nodes = listNodes(createResidual(equation));
+  return memoize(
+    (unknown: string) => ({
+      singularConditions: planConditions(nodes, unknown, listSingularConditions),
+      zeroFactorConditions: planConditions(nodes, unknown, listZeroFactorConditions),
+    }),
+    MAX_CACHED_UNKNOWNS,
+  );
+}, MAX_CACHED_EQUATIONS);
+
+function findSymbolicRoots({ equation, plan }: Condition, problem: Problem): number[] | undefined {
+  const outcome = plan && executePlan(plan, { ...problem, equation });
+  return outcome?.candidates.map(({ root }) => root.value);
 }
 
-function findScannedRoots(problem: Problem): number[] {
-  return listRoots(scanGrid(compileResidual(problem), createGrid(problem, [])));
+function findScannedRoots({ equation }: Condition, problem: Problem): number[] {
+  return listRoots(scanGrid(compileResidual({ ...problem, equation }), createGrid(problem, [])));
 }
 
 /** The points within the bounds where the residual can change abruptly. */
 export function findBreakpoints(problem: Problem): number[] {
-  const singularities = listSubproblems(problem, listSingularConditions).flatMap(
-    subproblem => findSymbolicRoots(subproblem) ?? findScannedRoots(subproblem),
+  const { equation, unknown } = problem;
+  const { singularConditions, zeroFactorConditions } = getConditionPlanner(equation)(unknown);
+  const singularities = singularConditions.flatMap(
+    condition => findSymbolicRoots(condition, problem) ?? findScannedRoots(condition, problem),
   );
-  const factorZeros = listSubproblems(problem, listZeroFactorConditions).flatMap(
-    subproblem => findSymbolicRoots(subproblem) ?? [],
+  const factorZeros = zeroFactorConditions.flatMap(
+    condition => findSymbolicRoots(condition, problem) ?? [],
   );
   const points = [...singularities, ...factorZeros].filter(point => isWithinBounds(point, problem));
   return takeByMagnitude(sortDistinct(points), MAX_BREAKPOINT_COUNT, 'nearest');

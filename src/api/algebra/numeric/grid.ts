@@ -28,6 +28,7 @@ function createLogarithmicGrid(): number[] {
 const ROOT_OFFSETS = listIntegers(0, 13).map(exponent => 2 ** -exponent);
 /** A root can lie arbitrarily close to a singularity, so these continue to the last digits. */
 const SINGULARITY_OFFSETS = [...ROOT_OFFSETS, ...listIntegers(5, 14).map(digits => 10 ** -digits)];
+const CLUSTER_RATIOS = [1, ...SINGULARITY_OFFSETS.flatMap(offset => [1 - offset, 1 + offset])];
 
 export function isInDenseRange(x: number): boolean {
   return Math.abs(Math.log10(Math.abs(x))) <= MAX_DENSE_EXPONENT;
@@ -40,8 +41,7 @@ export function createUniformGrid(start: number, end: number, cellCount: number)
 
 /** `centre`, and points that close in on it from both sides. */
 export function createCluster(centre: number): number[] {
-  const ratios = SINGULARITY_OFFSETS.flatMap(offset => [1 - offset, 1 + offset]);
-  return [centre, ...ratios.map(ratio => centre * ratio)];
+  return CLUSTER_RATIOS.map(ratio => centre * ratio);
 }
 
 /** A signed logarithmic grid over the bounds, with clusters of points at them and `breakpoints`. */
@@ -50,7 +50,7 @@ export function createGrid({ min, max }: Problem, breakpoints: readonly number[]
   const isBounded = Number.isFinite(min) && Number.isFinite(max);
   const points = logarithmicGrid.concat(
     isBounded ? createUniformGrid(min, max, UNIFORM_CELL_COUNT) : [],
-    [min, max, ...breakpoints].filter(x => x !== 0 && Number.isFinite(x)).flatMap(createCluster),
+    ...[min, max, ...breakpoints].filter(x => x !== 0 && Number.isFinite(x)).map(createCluster),
   );
   // A typed array sorts numerically without calling a comparator.
   const sortedPoints = new Float64Array(points).sort();

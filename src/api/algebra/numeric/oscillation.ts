@@ -113,12 +113,17 @@ export function scanOscillatingGrid(
     return scanGrid(residual, boundedGrid);
   }
 
+  function hasEnoughRootsBefore(cell: Cell): boolean {
+    if (features.length <= MAX_ROOT_COUNT) return false;
+    const earlierRoots = listRoots(features).filter(root => getRank(root) < getCellRank(cell));
+    return earlierRoots.length > MAX_ROOT_COUNT && countDistinct(earlierRoots) > MAX_ROOT_COUNT;
+  }
+
   pendingCells.sort((left, right) => getCellRank(left) - getCellRank(right));
   for (let cellCount = 0; cellCount < MAX_CELL_COUNT; cellCount += 1) {
     const cell = pendingCells.shift();
     if (!cell) return { features, isComplete: true };
-    const earlierRoots = listRoots(features).filter(root => getRank(root) < getCellRank(cell));
-    if (earlierRoots.length > MAX_ROOT_COUNT && countDistinct(earlierRoots) > MAX_ROOT_COUNT) break;
+    if (hasEnoughRootsBefore(cell)) break;
 
     const { start, end, phaseChange } = cell;
     if (phaseChange === Infinity || residual.excludesRoot(start, end)) continue;

@@ -17,12 +17,17 @@ const INTERIOR_FRACTION = Math.SQRT1_2;
 
 type SearchOutcome = { roots: number[]; isTruncated: boolean } | 'indeterminate';
 
-/** The points strictly between each pair of neighbouring `separators`, which are among them. */
+/** The points strictly between neighbouring `separators`, which ascend and are among them. */
 function splitGrid(points: readonly number[], separators: readonly number[]): number[][] {
-  const indices = separators
-    .map(separator => points.indexOf(separator))
-    .filter(index => index >= 0);
-  return [-1, ...indices].map((index, position) => points.slice(index + 1, indices[position]));
+  const intervals: number[][] = [];
+  let startIndex = 0;
+  for (const separator of separators) {
+    const index = points.indexOf(separator, startIndex);
+    if (index < 0) continue;
+    intervals.push(points.slice(startIndex, index));
+    startIndex = index + 1;
+  }
+  return [...intervals, points.slice(startIndex)];
 }
 
 /**

@@ -1,5 +1,6 @@
 import { createExact, type Estimate } from '../estimate/arithmetic';
 import {
+  compileEstimator,
   createScope,
   estimateExpression,
   extendScope,
@@ -31,24 +32,39 @@ interface Execution {
   branchCount: number;
 }
 
+interface EvaluatedBranch {
+  branch: Branch;
+  /** The value of the step's `inner` expression on `branch`. */
+  inner: Estimate;
+}
+
 function createTemplateScope(step: Step, target: Estimate, scope: Scope): Scope {
   const operandScope = extendScope(scope, TARGET_SYMBOL, target);
   const estimates: Record<string, Estimate> = { t: target };
   return name => (estimates[name] ??= estimateExpression(step.operands[name], operandScope));
 }
 
-function estimateBranch(branch: Branch, templateScope: Scope): Estimate {
-  const { template, stableTemplate = template, sign = 1, periodIndex = 0 } = branch;
-  const signScope = extendScope(templateScope, 's', createExact(sign));
-  const branchScope = extendScope(signScope, 'k', createExact(periodIndex));
-  return estimateExpression(getTemplate(stableTemplate), branchScope);
+/** Evaluates `branch`, once for each of `periodIndices` if it is periodic. */
+function evaluateBranch(
+  branch: Branch,
+  templateScope: Scope,
+  periodIndices: number[] | undefined,
+): EvaluatedBranch[] {
+  const { template, stableTemplate = template, sign = 1 } = branch;
+  const expression = getTemplate(stableTemplate);
+  const scope = extendScope(templateScope, 's', createExact(sign));
+  if (!periodIndices) return [{ branch, inner: estimateExpression(expression, scope) }];
+  const estimateAt = compileEstimator(expression, 'k', scope);
+  return periodIndices.map(periodIndex => ({
+    branch: { ...branch, periodIndex },
+    inner: estimateAt(createExact(periodIndex)),
+  }));
 }
 
-function repeatPeriodicBranches(branches: Branch[], step: Step, problem: Problem): Branch[] {
-  if (branches[0].periodIndex === undefined) return branches;
+function findPeriodIndices(branches: Branch[], step: Step, problem: Problem): number[] | undefined {
+  if (branches[0].periodIndex === undefined) return undefined;
   const period = step.kind === 'tan' ? Math.PI : 2 * Math.PI;
-  const periodIndices = listPeriodIndices(step.inner, period, branches.length, problem);
-  return branches.flatMap(branch => periodIndices.map(periodIndex => ({ ...branch, periodIndex })));
+  return listPeriodIndices(step.inner, period, branches.length, problem);
 }
 
 /** Inverts the steps that follow `path`, the first of which has the value `target`. */
@@ -71,9 +87,12 @@ function followBranches(execution: Execution, target: Estimate, path: Branch[]):
     return [];
   }
 
-  const candidates = repeatPeriodicBranches(inversion, step, problem).flatMap(branch => {
-    const inner = estimateBranch(branch, templateScope);
-    if (!Number.isNaN(inner.value)) return followBranches(execution, inner, [...path, branch]);
+  const periodIndices = findPeriodIndices(inversion, step, problem);
+  const branches = inversion.flatMap(branch =>
+    evaluateBranch(branch, templateScope, periodIndices),
+  );
+  const candidates = branches.flatMap(({ branch, inner }) => {
+    if (!Number.isNaN(inner.value)) return followBranches(execution, inner, path.concat(branch));
     const names = ['t', ...Object.keys(step.operands)];
     const right = fillTemplate(branch.template, names, templateScope);
     failures.push({ status: 'undefined', contradictions: [{ left: step.inner, right }] });

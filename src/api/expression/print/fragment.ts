@@ -74,7 +74,7 @@ export function listFactors(expression: Expression): Expression[] {
 }
 
 export function printNumber(value: number, { notation, formatNumber }: PrintContext): Fragment {
-  const [mantissa, exponent] = formatNumber(Math.abs(value)).split(/e\+?(?=-?\d)/);
+  const [mantissa, exponent] = formatNumber(Math.abs(value)).replace('e+', 'e').split('e');
   const text = exponent
     ? notation.printScientific(mantissa, exponent)
     : notation.printDecimal(mantissa);

@@ -30,7 +30,13 @@ function checkSize(fraction: Fraction): Fraction {
 }
 
 function scaleForm(form: LinearForm, factor: Fraction): LinearForm {
-  return form.map(term => checkSize(term.mul(factor)));
+  return form.map(term => (term.n === 0n ? term : checkSize(term.mul(factor))));
+}
+
+/** Most terms are 0, and each operation on a fraction reduces it with BigInt divisions. */
+function addTerms(left: Fraction, right: Fraction): Fraction {
+  if (left.n === 0n) return right;
+  return right.n === 0n ? left : checkSize(left.add(right));
 }
 
 function expandLinearEquation(
@@ -53,7 +59,7 @@ function expandLinearEquation(
       divisors.push(divisor);
       return createConstantForm(divisor.inverse());
     },
-    add: (left, right) => left.map((term, index) => checkSize(term.add(right[index]))),
+    add: (left, right) => left.map((term, index) => addTerms(term, right[index])),
     multiply: (left, right) =>
       isConstant(left)
         ? scaleForm(right, requireConstant(left))
