@@ -1,8 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './scripts/chromium';
 
-const port = Number(process.env.PREVIEW_PORT ?? 4173);
-const outputDirectory = `../build/preview-${port}`;
+const port = 4173;
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -26,10 +25,7 @@ export default defineConfig({
     { name: 'screenshots', testMatch: 'screenshots.ts' },
   ],
   webServer: {
-    command: [
-      `vite build --logLevel error --outDir ${outputDirectory}`,
-      `vite preview --host 127.0.0.1 --port ${port} --strictPort --outDir ${outputDirectory}`,
-    ].join(' && '),
+    command: `vite build --logLevel error && vite preview --host 127.0.0.1 --port ${port} --strictPort`,
     port,
   },
 });

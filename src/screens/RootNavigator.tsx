@@ -5,7 +5,6 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { useTheme, type Theme } from '../components/theme/theme';
 import { BodyDetailScreen } from './bodies/BodyDetailScreen';
 import { SolarSystemScreen } from './bodies/SolarSystemScreen';
@@ -26,6 +25,9 @@ import { SolverScreen } from './solver/SolverScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** From iOS 26, a drag anywhere goes back, which conflicts with a screen's own horizontal drag. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
 function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
   return {
@@ -49,11 +51,7 @@ export function RootNavigator(): ReactElement {
 
   // With Metro's inline requires, `getComponent` loads a screen's modules when it first opens.
   return (
-    <NavigationContainer
-      theme={navigationTheme}
-      documentTitle={{ enabled: false }}
-      onStateChange={() => Keyboard.dismiss()}
-    >
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Formulas" getComponent={() => FormulasScreen} />
@@ -63,8 +61,16 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Converter" getComponent={() => ConverterScreen} />
         <Stack.Screen name="Solver" getComponent={() => SolverScreen} />
         <Stack.Screen name="Graphs" getComponent={() => GraphsScreen} />
-        <Stack.Screen name="PlotEditor" getComponent={() => PlotEditorScreen} />
-        <Stack.Screen name="PeriodicTable" getComponent={() => PeriodicTableScreen} />
+        <Stack.Screen
+          name="PlotEditor"
+          getComponent={() => PlotEditorScreen}
+          options={EDGE_SWIPE_ONLY}
+        />
+        <Stack.Screen
+          name="PeriodicTable"
+          getComponent={() => PeriodicTableScreen}
+          options={EDGE_SWIPE_ONLY}
+        />
         <Stack.Screen name="ElementDetail" getComponent={() => ElementDetailScreen} />
         <Stack.Screen name="SolarSystem" getComponent={() => SolarSystemScreen} />
         <Stack.Screen name="BodyDetail" getComponent={() => BodyDetailScreen} />

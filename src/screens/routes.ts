@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
 import type { ItemReference } from '../api/catalog';
 
 export type TabParamList = {
@@ -47,14 +48,15 @@ export function useRootNavigation(): RootNavigation {
 /** Returns a stable function that opens a formula's detail screen. */
 export function useOpenFormula(): (formulaId: string) => void {
   const navigation = useRootNavigation();
-  return useCallback(
-    formulaId => navigation.navigate('FormulaDetail', { formulaId }),
-    [navigation],
-  );
+  return useCallback(id => openItem(navigation, { kind: 'formula', id }), [navigation]);
 }
 
 /** Opens the screen that shows a catalogue item, at that item. */
-export function openItem(navigation: RootNavigation, { kind, id }: ItemReference): void {
+export function openItem(
+  navigation: Pick<RootNavigation, 'navigate'>,
+  { kind, id }: ItemReference,
+): void {
+  Keyboard.dismiss();
   switch (kind) {
     case 'formula':
       return navigation.navigate('FormulaDetail', { formulaId: id });

@@ -3,6 +3,8 @@ import { listConstants, listFormulas } from '../../src/api/catalog';
 import { expect, test } from './fixtures';
 import { getButton, openTab, openTool, pressButton } from './pageActions';
 
+const MAX_MOUNTED_ROW_COUNT = 100;
+
 async function scrollUntilVisible(page: Page, text: string) {
   await page.mouse.move(200, 500);
   await expect(async () => {
@@ -16,11 +18,12 @@ for (const [tool, records] of [
   ['Constants', listConstants()],
 ] as const) {
   // The preview's origin stands for the app package, and the fixture fails on any other request.
-  test(`${tool} loads to its last row without the network`, async ({ page }) => {
+  test(`${tool} scrolls to its last row, virtualised and offline`, async ({ page }) => {
     test.slow();
     await page.goto('/');
     await openTool(page, tool);
     await scrollUntilVisible(page, records.at(-1).name);
+    expect(await getButton(page, / to Favourites$/).count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
   });
 }
 

@@ -4,6 +4,8 @@
  */
 export function findLayoutFaults() {
   const TOLERANCE = 2;
+  // Inactive screens, and the periodic table's axes, which follow its scrolling by a transform.
+  const EXEMPT_SELECTOR = '[aria-hidden=true]:has(h1), [data-testid$="-axis"]';
   const faults: string[] = [];
 
   /** A text rectangle includes the font's ascent and descent, which the glyphs rarely fill. */
@@ -58,7 +60,7 @@ export function findLayoutFaults() {
   while (walker.nextNode()) {
     const { parentElement: element, textContent: text } = walker.currentNode;
     if (!element.checkVisibility({ opacityProperty: true, visibilityProperty: true })) continue;
-    if (element.closest('[aria-hidden=true]:has([role=heading])')) continue; // An inactive screen.
+    if (element.closest(EXEMPT_SELECTOR)) continue;
 
     const boxes = listGlyphBoxes(walker.currentNode);
     const container = findScrollContainer(element);

@@ -8,8 +8,10 @@ import { connectToApp, postEvent } from '../bridge';
 
 /** A line that is too wide shrinks to this fraction before it wraps at an operator. */
 const MIN_UNWRAPPED_SCALE = 0.8;
+/** Wrapping that enlarges a line less than this would strand a fragment such as "v =". */
+const MIN_WRAPPING_GAIN = 1.2;
 /** An unbreakable part, such as a fraction, shrinks to this size in points and then scrolls. */
-const MIN_FONT_SIZE = 11;
+const MIN_FONT_SIZE = 10;
 
 const container = document.body.appendChild(document.createElement('main'));
 
@@ -41,21 +43,28 @@ function createBlock({ heading, latexLines }: MathBlock, index: number): HTMLEle
   return createElement('step', header, ...lines);
 }
 
-function getFittingScale(line: HTMLElement): number {
+function measureFittingScale(line: HTMLElement, className: string): number {
+  line.className = className;
   return line.scrollWidth > line.clientWidth ? (line.clientWidth - 4) / line.scrollWidth : 1;
 }
 
+/** Tries in turn: shrinking a little, removing the indent, wrapping, shrinking more, scrolling. */
 function fitLine(line: HTMLElement): void {
   line.style.fontSize = '';
-  line.style.whiteSpace = 'nowrap';
   const fontSize = parseFloat(getComputedStyle(line).fontSize);
-  let scale = getFittingScale(line);
+  let scale = measureFittingScale(line, 'line');
   if (scale < MIN_UNWRAPPED_SCALE) {
-    line.style.whiteSpace = 'normal';
-    scale = Math.min(MIN_UNWRAPPED_SCALE, getFittingScale(line));
+    const wrappedScale = Math.min(
+      MIN_UNWRAPPED_SCALE,
+      measureFittingScale(line, 'line wide wrapped'),
+    );
+    const unwrappedScale = measureFittingScale(line, 'line wide');
+    const shouldWrap = wrappedScale > unwrappedScale * MIN_WRAPPING_GAIN;
+    line.classList.toggle('wrapped', shouldWrap);
+    scale = shouldWrap ? wrappedScale : unwrappedScale;
   }
   line.style.fontSize = `${Math.max(MIN_FONT_SIZE, fontSize * scale)}px`;
-  line.classList.toggle('scrollable', getFittingScale(line) < 1);
+  line.classList.toggle('scrollable', line.scrollWidth > line.clientWidth);
 }
 
 function updateLayout(): void {

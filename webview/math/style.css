@@ -13,6 +13,10 @@ main .katex {
 .line {
   overflow: hidden;
   padding: 0.1em 2px;
+  white-space: nowrap;
+}
+.line.wrapped {
+  white-space: normal;
 }
 .line .katex-html > span {
   margin: 0.15em 0;
@@ -23,7 +27,7 @@ main .katex {
   overflow-x: auto;
   -webkit-mask-image: linear-gradient(to left, transparent, black 24px);
 }
-.line.scrollable .katex-html > span {
+.line.scrollable .katex-html > span:last-child {
   padding-right: 24px;
 }
 
@@ -38,7 +42,7 @@ main .katex {
 .step + .step {
   border-top: 1px solid var(--divider);
 }
-.step .line {
+.step .line:not(.wide) {
   margin-left: clamp(0px, 100vw - 310px, 32px);
 }
 

@@ -48,7 +48,8 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.target, widthStyle]}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            {/* Android drops the radius of a flattened view that later gains a background. */}
+            <View collapsable={false} style={[styles.segment, isSelected && styles.selected]}>
               {option.symbol ? (
                 <SymbolText markup={option.symbol} color={color} />
               ) : (

@@ -52,7 +52,7 @@ export function SwipeToDelete({ testID, onDelete, children }: SwipeToDeleteProps
         </View>
       )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={[styles.row, { transform: [{ translateX }] }]}>
+        <Animated.View style={[isSwiping && styles.row, { transform: [{ translateX }] }]}>
           {children(isSwiping)}
         </Animated.View>
       </GestureDetector>

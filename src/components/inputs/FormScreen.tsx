@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Screen } from '../layout/Screen';
 import { useBottomInset } from '../layout/useBottomInset';
+import { useIsCompactHeight } from '../layout/useIsCompactHeight';
 import { useTheme } from '../theme/theme';
 import { MAX_CONTENT_WIDTH, spacing } from '../theme/tokens';
 import { ExpressionKeyRow, type ExpressionKey } from './ExpressionKeyRow';
@@ -38,6 +39,7 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   const { isLargeText } = useTheme();
   const frame = useSafeAreaFrame();
+  const isCompactHeight = useIsCompactHeight();
   const bottomInset = useBottomInset();
   const { activeField, actions } = useActiveField();
   const activeFieldId = activeField?.id;
@@ -69,19 +71,23 @@ export function FormScreen({
     />
   );
   const pinnedResult = !isLargeText && result && <View style={styles.pinnedResult}>{result}</View>;
-  const hasSideKeypad = keypad && frame.width > frame.height;
+  const isLandscape = frame.width > frame.height;
+  const hasSideKeypad = keypad && isLandscape;
+  // On a phone in landscape, the keyboard and the key row leave room for the field alone.
+  const isHeaderHidden = keyRow && isLandscape && isCompactHeight;
   const bottomSpacer = <View style={{ height: bottomInset }} />;
   const footer = !hasSideKeypad && (pinnedResult || keypad || keyRow) && (
     <>
       {pinnedResult}
-      {keypad || keyRow || bottomSpacer}
+      {keyRow}
+      {keypad || bottomSpacer}
     </>
   );
 
   return (
     <FormContext value={form}>
       <Screen
-        header={header}
+        header={!isHeaderHidden && header}
         footer={footer}
         maxWidth={MAX_CONTENT_WIDTH + (hasSideKeypad ? SIDE_KEYPAD_WIDTH : 0)}
       >

@@ -1,5 +1,5 @@
-import { useRef, useState, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Platform, type TextInput } from 'react-native';
 import { validateTitle } from '../../api/storage';
 import { Button } from '../controls/Button';
 import { useSingleSubmit } from '../controls/useSingleSubmit';
@@ -31,6 +31,11 @@ function TitleForm({
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const validation = validateTitle(text);
 
+  // On iOS, `autoFocus` ignores `selectTextOnFocus`, but the focus command honours it.
+  useEffect(() => {
+    if (Platform.OS === 'ios') inputRef.current?.focus();
+  }, []);
+
   const submitTitle = useSingleSubmit(async (action: TitleAction) => {
     setWasSubmitted(true);
     const isSaved = validation.status === 'ok' && (await action.onSubmit(validation.title));
@@ -44,7 +49,7 @@ function TitleForm({
         label="Title"
         inputRef={inputRef}
         isActive
-        autoFocus
+        autoFocus={Platform.OS !== 'ios'}
         selectTextOnFocus
         enterKeyHint="done"
         value={text}

@@ -46,6 +46,14 @@ export function useActiveField(): { activeField?: ActiveField; actions: FormActi
     return () => subscription.remove();
   }, [activeKind, actions]);
 
+  // Android hides the system keyboard on blur, but not when focus moves to another input.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || activeField?.kind !== 'number' || !Keyboard.isVisible())
+      return;
+    Keyboard.dismiss();
+    fields.get(activeField.id)?.inputRef.current?.focus();
+  }, [activeField, fields]);
+
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== 'android' || activeKind !== 'number') return undefined;

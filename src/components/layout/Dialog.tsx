@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../theme/AppText';
 import { spacing } from '../theme/tokens';
 import { Overlay } from './Overlay';
-import { HEADER_MAX_FONT_SCALE } from './ScreenHeader';
+import { OverlayHeading } from './OverlayHeading';
 
 interface DialogProps extends PropsWithChildren {
   title: string;
@@ -20,9 +20,7 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
       >
-        <AppText role="heading" variant="title" maxFontScale={HEADER_MAX_FONT_SCALE}>
-          {title}
-        </AppText>
+        <OverlayHeading title={title} />
         {message !== undefined && <AppText color="onSurfaceVariant">{message}</AppText>}
         {children}
       </ScrollView>

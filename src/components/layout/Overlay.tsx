@@ -95,10 +95,10 @@ export function Overlay({ placement, label, onDismiss, children }: OverlayProps)
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   fill: { flex: 1, overflow: 'hidden' },
   wrapper: { alignItems: 'center', marginBottom: 0 },
-  panel: { overflow: 'hidden' },
+  panel: { overflow: 'hidden', borderWidth: isDark ? 1 : 0, borderColor: colors.outlineVariant },
   sheet: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

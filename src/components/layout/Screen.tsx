@@ -32,6 +32,7 @@ export function Screen({
     <KeyboardAvoidingView
       behavior="padding"
       enabled={!hasOverlay}
+      keyboardVerticalOffset={-bottomInset}
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <View style={[styles.column, { maxWidth }]}>

@@ -2,10 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/IconButton';
-import { AppText } from '../theme/AppText';
 import { spacing } from '../theme/tokens';
 import { Overlay } from './Overlay';
-import { HEADER_MAX_FONT_SCALE } from './ScreenHeader';
+import { OverlayHeading } from './OverlayHeading';
 
 const FIXED_HEIGHT_FRACTION = 0.85;
 
@@ -32,15 +31,7 @@ export function Sheet({
         style={[styles.sheet, hasFixedHeight && { height: frame.height * FIXED_HEIGHT_FRACTION }]}
       >
         <View style={styles.header}>
-          <AppText
-            role="heading"
-            variant="title"
-            maxFontScale={HEADER_MAX_FONT_SCALE}
-
-            style={styles.title}
-          >
-            {title}
-          </AppText>
+          <OverlayHeading title={title} style={styles.title} />
           <IconButton icon="close" label="Close" onPress={onDismiss} />
         </View>
         {children}

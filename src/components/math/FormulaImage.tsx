@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Image, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { formulaImages } from '../../../generated/formulaImages';
 import { useTheme } from '../theme/theme';
 
@@ -22,8 +22,16 @@ export function FormulaImage({
   const { colors, fontScale } = useTheme();
   const { source, widthEm, heightEm } = formulaImages[formulaId];
   const width = widthEm * Math.min(fontSize, maxHeight / heightEm) * fontScale;
+  // Yoga applies `aspectRatio` before `maxWidth`, so the height follows the measured width instead.
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
+  const height = (Math.min(width, availableWidth) * heightEm) / widthEm;
+
+  function measureWidth({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setAvailableWidth(layout.width < Math.floor(width) ? layout.width : Infinity);
+  }
+
   return (
-    <View aria-hidden style={[styles.frame, { width, aspectRatio: widthEm / heightEm }]}>
+    <View aria-hidden onLayout={measureWidth} style={[styles.frame, { width, height }]}>
       <Image
         source={source}
         tintColor={colors.onSurface}

@@ -12,8 +12,13 @@ import { FullValueSheet } from './FullValueSheet';
 import { ResultLines } from './ResultLines';
 import type { ResultValue } from './resultValues';
 
-const REGULAR_METRICS = { minHeight: 80, fontSize: TYPOGRAPHY.result.fontSize };
-const COMPACT_METRICS = { minHeight: 62, fontSize: 22 };
+const REGULAR_METRICS = {
+  minHeight: 80,
+  paddingVertical: spacing.md,
+  fontSize: TYPOGRAPHY.result.fontSize,
+};
+const COMPACT_METRICS = { minHeight: 62, paddingVertical: spacing.sm, fontSize: 22 };
+const MAX_FULL_SIZE_VALUE_COUNT = 3;
 const MAX_PINNED_HEIGHT_FRACTION = 0.24;
 
 interface ResultCardProps {
@@ -40,8 +45,7 @@ export function ResultCard({
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const frame = useSafeAreaFrame();
-  const { minHeight, fontSize } =
-    useIsCompactHeight() || values.length > 3 ? COMPACT_METRICS : REGULAR_METRICS;
+  const { fontSize, ...bodySize } = useIsCompactHeight() ? COMPACT_METRICS : REGULAR_METRICS;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const hasValues = values.length > 0;
@@ -58,7 +62,12 @@ export function ResultCard({
         {label}
       </AppText>
       {hasValues ? (
-        <ResultLines values={values} maxFontSize={fontSize} />
+        <ResultLines
+          values={values}
+          maxFontSize={
+            values.length > MAX_FULL_SIZE_VALUE_COUNT ? COMPACT_METRICS.fontSize : fontSize
+          }
+        />
       ) : (
         <AppText variant="value" size={16} color="onSurfaceVariant">
           {message}
@@ -77,12 +86,12 @@ export function ResultCard({
       accessibilityHint="Shows the full value"
       onPress={() => setIsSheetOpen(true)}
       onLongPress={() => setIsSheetOpen(true)}
-      style={[styles.body, { minHeight }]}
+      style={[styles.body, bodySize]}
     >
       {content}
     </Touchable>
   ) : (
-    <View accessible role="group" aria-label={speech} style={[styles.body, { minHeight }]}>
+    <View accessible role="group" aria-label={speech} style={[styles.body, bodySize]}>
       {content}
     </View>
   );
@@ -128,7 +137,6 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
     justifyContent: 'center',
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
-    paddingVertical: spacing.sm,
   },
   unit: {
     alignItems: 'flex-end',

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import {
   DARK_ACCENTS,
   DARK_COLORS,
@@ -49,7 +49,15 @@ export function useTheme(): Theme {
 export function getTypeStyle(variant: TextVariant, fontScale: number, size?: number): TypeStyle {
   const { fontFamily, fontSize, lineHeight } = TYPOGRAPHY[variant];
   const scale = (fontScale * (size ?? fontSize)) / fontSize;
-  return { fontFamily, fontSize: fontSize * scale, lineHeight: Math.round(lineHeight * scale) };
+  // iOS selects a face by `fontStyle`, even when `fontFamily` names the italic one. On Android,
+  // `fontStyle` would select a file that does not exist.
+  const fontStyle = variant === 'symbol' && Platform.OS === 'ios' ? 'italic' : undefined;
+  return {
+    fontFamily,
+    fontStyle,
+    fontSize: fontSize * scale,
+    lineHeight: Math.round(lineHeight * scale),
+  };
 }
 
 /** Returns a hook that calls `createStyles` once per theme. */

@@ -88,6 +88,7 @@ export const DARK_ACCENTS: Record<AccentName, Accent> = {
 
 export interface TypeStyle {
   fontFamily: string;
+  fontStyle?: 'italic';
   fontSize: number;
   lineHeight: number;
 }

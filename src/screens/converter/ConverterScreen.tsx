@@ -81,6 +81,7 @@ export function ConverterScreen({ route }: RootScreenProps<'Converter'>): ReactE
         fieldId={FIELD_ID}
         label={`From ${getUnit(fromUnitId).name}`}
         variant="result"
+        autoFocus={initialUnitId === undefined}
         text={text}
         onChangeText={setText}
         error={conversion && CONVERSION_ERRORS[conversion.status]}

@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { ELEMENT_CATEGORIES } from '../../api/catalog';
 import { ChipGroup, type ChipOption } from '../../components/controls/ChipGroup';
 import { useAnnouncement } from '../../components/providers/useAnnouncement';
-import { CATEGORY_APPEARANCES, listElementsInCategory, type CategoryFilter } from './categories';
+import {
+  CATEGORY_APPEARANCES,
+  listElementsInCategory,
+  type CategoryFilter,
+} from '../../components/catalog/elementCategories';
 
 const CATEGORY_OPTIONS: ChipOption<CategoryFilter>[] = [
   { value: 'all', label: 'All' },

@@ -5,7 +5,11 @@ import { HEADER_MAX_FONT_SCALE } from '../../components/layout/ScreenHeader';
 import { AppText } from '../../components/theme/AppText';
 import { createThemedStyles, useTheme } from '../../components/theme/theme';
 import { radius, spacing } from '../../components/theme/tokens';
-import { CATEGORY_APPEARANCES, describeCategory, describeElement } from './categories';
+import {
+  CATEGORY_APPEARANCES,
+  describeCategory,
+  describeElement,
+} from '../../components/catalog/elementCategories';
 import { ShellDiagram } from './ShellDiagram';
 
 const SYMBOL_SIZE = 64;

@@ -5,7 +5,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { AppText } from '../../components/theme/AppText';
 import { Icon } from '../../components/theme/Icon';
 import { createThemedStyles, useTheme } from '../../components/theme/theme';
-import { CATEGORY_APPEARANCES, describeElement } from './categories';
+import { CATEGORY_APPEARANCES, describeElement } from '../../components/catalog/elementCategories';
 import { getCellColors, type CellEmphasis } from './cellEmphasis';
 import { getCellOrigin, getGridPitch, GRID_GUTTER } from './tableGeometry';
 

@@ -14,7 +14,7 @@ import { AppText } from '../../components/theme/AppText';
 import { spacing } from '../../components/theme/tokens';
 import type { RootScreenProps } from '../routes';
 import { explainMassNumber, listAtomProperties } from './atomProperties';
-import { describeElement } from './categories';
+import { describeElement } from '../../components/catalog/elementCategories';
 import { ElementCard } from './ElementCard';
 import { listConditionNotes, listPhysicalProperties } from './physicalProperties';
 import { PropertyRow } from './PropertyRow';

@@ -5,7 +5,7 @@ import { getGridPosition, GROUP_COUNT, listElements, PERIOD_COUNT } from '../../
 import { AppText } from '../../components/theme/AppText';
 import { useTheme } from '../../components/theme/theme';
 import { spacing } from '../../components/theme/tokens';
-import type { CategoryFilter } from './categories';
+import type { CategoryFilter } from '../../components/catalog/elementCategories';
 import { getCellEmphasis } from './cellEmphasis';
 import { ElementCell } from './ElementCell';
 import { getGridPitch, TABLE_SIZE } from './tableGeometry';

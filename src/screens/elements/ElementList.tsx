@@ -5,7 +5,11 @@ import { Badge } from '../../components/layout/Badge';
 import { GroupedList } from '../../components/layout/GroupedList';
 import { ListRow } from '../../components/layout/ListRow';
 import { groupIntoSections } from '../../components/layout/sections';
-import { CATEGORY_APPEARANCES, describeCategory, describeElement } from './categories';
+import {
+  CATEGORY_APPEARANCES,
+  describeCategory,
+  describeElement,
+} from '../../components/catalog/elementCategories';
 
 interface ElementRowProps {
   element: ChemicalElement;

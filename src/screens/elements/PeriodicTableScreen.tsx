@@ -4,8 +4,11 @@ import { IconButton } from '../../components/controls/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { HeaderButton, ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useTheme } from '../../components/theme/theme';
-import type { RootScreenProps } from '../routes';
-import { listElementsInCategory, type CategoryFilter } from './categories';
+import { openItem, type RootScreenProps } from '../routes';
+import {
+  listElementsInCategory,
+  type CategoryFilter,
+} from '../../components/catalog/elementCategories';
 import { CategoryChips } from './CategoryChips';
 import { ElementList } from './ElementList';
 import { ElementSearch } from './ElementSearch';
@@ -24,7 +27,7 @@ export function PeriodicTableScreen({
   const mode = isSearching ? 'search' : (chosenLayout ?? defaultLayout);
 
   const openElement = useCallback(
-    (symbol: string) => navigation.navigate('ElementDetail', { symbol }),
+    (symbol: string) => openItem(navigation, { kind: 'element', id: symbol }),
     [navigation],
   );
 

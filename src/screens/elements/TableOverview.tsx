@@ -3,7 +3,10 @@ import { Animated, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { listElements } from '../../api/catalog';
 import { createThemedStyles, useTheme } from '../../components/theme/theme';
-import { CATEGORY_APPEARANCES, type CategoryFilter } from './categories';
+import {
+  CATEGORY_APPEARANCES,
+  type CategoryFilter,
+} from '../../components/catalog/elementCategories';
 import { getCellEmphasis } from './cellEmphasis';
 import { getCellOrigin, getGridPitch, TABLE_SIZE, type Point } from './tableGeometry';
 import type { TableViewport } from './TableScrollView';

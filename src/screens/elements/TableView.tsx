@@ -5,7 +5,10 @@ import { Card } from '../../components/layout/Card';
 import { useIsCompactHeight } from '../../components/layout/useIsCompactHeight';
 import { useTheme } from '../../components/theme/theme';
 import { spacing } from '../../components/theme/tokens';
-import { listElementsInCategory, type CategoryFilter } from './categories';
+import {
+  listElementsInCategory,
+  type CategoryFilter,
+} from '../../components/catalog/elementCategories';
 import { CategoryChips } from './CategoryChips';
 import { ElementGrid } from './ElementGrid';
 import { getClusterCenter, TABLE_SIZE, type Size } from './tableGeometry';

@@ -1,6 +1,9 @@
 import type { ChemicalElement, ElementCategory } from '../../api/catalog';
 import type { Theme } from '../../components/theme/theme';
-import { CATEGORY_APPEARANCES, type CategoryFilter } from './categories';
+import {
+  CATEGORY_APPEARANCES,
+  type CategoryFilter,
+} from '../../components/catalog/elementCategories';
 
 export type CellEmphasis = 'normal' | 'highlighted' | 'muted';
 

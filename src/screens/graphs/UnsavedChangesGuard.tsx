@@ -1,8 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { Button } from '../../components/controls/Button';
-import { Dialog, DialogActions } from '../../components/layout/Dialog';
+import { ConfirmDialog } from '../../components/layout/ConfirmDialog';
 import { useRootNavigation } from '../routes';
 
 /** Asks before the screen is left, by the Back button, Android's back button or the iOS gesture. */
@@ -21,22 +20,16 @@ export function UnsavedChangesGuard({ isEnabled }: { isEnabled: boolean }): Reac
 
   if (!blockedAction) return null;
   return (
-    <Dialog
+    <ConfirmDialog
       title="Discard changes?"
       message="This plot has unsaved changes."
       onDismiss={closeDialog}
-    >
-      <DialogActions>
-        <Button variant="text" label="Keep editing" onPress={closeDialog} />
-        <Button
-          variant="danger"
-          label="Discard"
-          onPress={() => {
-            closeDialog();
-            navigation.dispatch(blockedAction);
-          }}
-        />
-      </DialogActions>
-    </Dialog>
+      dismissLabel="Keep editing"
+      confirmLabel="Discard"
+      onConfirm={() => {
+        closeDialog();
+        navigation.dispatch(blockedAction);
+      }}
+    />
   );
 }

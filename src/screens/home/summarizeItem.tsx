@@ -12,6 +12,7 @@ import {
 import type { DecimalSeparator } from '../../api/expression';
 import { BodyPicture } from '../../components/catalog/BodyPicture';
 import { describeBody } from '../../components/catalog/describeBody';
+import { CATEGORY_APPEARANCES } from '../../components/catalog/elementCategories';
 import { formatConstantValue } from '../../components/catalog/formatConstant';
 import { getSubtopicTitle } from '../../components/catalog/topics';
 import { Badge } from '../../components/layout/Badge';
@@ -52,8 +53,14 @@ const SUMMARIZERS: Record<
     return (
       element && {
         title: element.name,
-        caption: `Element ${element.atomicNumber}`,
-        picture: <Badge accent="red" symbol={element.symbol} isUpright />,
+        caption: `Element ${element.atomicNumber} · ${CATEGORY_APPEARANCES[element.category].label}`,
+        picture: (
+          <Badge
+            accent={CATEGORY_APPEARANCES[element.category].accent}
+            symbol={element.symbol}
+            isUpright
+          />
+        ),
       }
     );
   },

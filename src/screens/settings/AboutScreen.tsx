@@ -40,7 +40,7 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactElem
       <SectionHeader title="Data sources" />
       <RowCard>
         {listDataVersions().map(({ dataset, title, year, sources }) => (
-          <ListRow key={dataset} title={`${title} · ${year}`} caption={sources.join('\n')} />
+          <ListRow key={dataset} title={`${title} · ${year}`} caption={sources.join('; ')} />
         ))}
       </RowCard>
     </>

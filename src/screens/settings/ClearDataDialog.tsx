@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/controls/Button';
 import { useSingleSubmit } from '../../components/controls/useSingleSubmit';
-import { Dialog, DialogActions } from '../../components/layout/Dialog';
+import { ConfirmDialog } from '../../components/layout/ConfirmDialog';
 import { useRecentResults } from '../../components/providers/RecentResultsProvider';
 import { useStore } from '../../components/providers/StoreProvider';
 import { useToastActions } from '../../components/providers/ToastProvider';
@@ -28,15 +27,13 @@ export function ClearDataDialog({ onDismiss }: { onDismiss: () => void }): React
   });
 
   return (
-    <Dialog
+    <ConfirmDialog
       title="Clear all your data?"
       message="This deletes your saved calculations, plots, favourites, solver entries and recent items, and resets your settings. It can’t be undone."
       onDismiss={onDismiss}
-    >
-      <DialogActions>
-        <Button variant="text" label="Cancel" onPress={onDismiss} />
-        <Button variant="danger" label="Clear everything" onPress={() => clearData()} />
-      </DialogActions>
-    </Dialog>
+      dismissLabel="Cancel"
+      confirmLabel="Clear everything"
+      onConfirm={clearData}
+    />
   );
 }

@@ -4,7 +4,7 @@ import {
   type ChemicalElement,
   type ElementCategory,
 } from '../../api/catalog';
-import type { AccentName } from '../../components/theme/tokens';
+import type { AccentName } from '../theme/tokens';
 
 export type CategoryFilter = ElementCategory | 'all';
 
