@@ -1,3 +1,4 @@
+import { useSyncExternalStore } from 'react';
 import type { Services } from '../src/api/device';
 import type { Repository } from '../src/api/storage';
 import { FailingWebView, IframeWebView } from './IframeWebView';
@@ -24,6 +25,17 @@ export function createPreviewRepository(failingOperation?: string | null): Repos
   };
 }
 
+function subscribeToLocation(onChange: () => void): () => void {
+  window.addEventListener('popstate', onChange);
+  return () => window.removeEventListener('popstate', onChange);
+}
+
+/** Follows the address without a reload, as the phone's hook follows the system setting. */
+function useFontScale(): number {
+  const search = useSyncExternalStore(subscribeToLocation, () => location.search);
+  return Number(new URLSearchParams(search).get('fontScale') ?? 1);
+}
+
 /** The browser's stand-ins for the phone's services. CONTRIBUTING.md lists the `parameters`. */
 export function createPreviewServices(parameters: URLSearchParams): Services {
   return {
@@ -37,7 +49,7 @@ export function createPreviewServices(parameters: URLSearchParams): Services {
     },
     clipboard: { copyText: text => void navigator.clipboard.writeText(text) },
     getDecimalSeparator: () => (parameters.get('separator') === 'comma' ? ',' : '.'),
-    useFontScale: () => Number(parameters.get('fontScale') ?? 1),
+    useFontScale,
     WebView: parameters.get('fail') === 'page' ? FailingWebView : IframeWebView,
   };
 }

@@ -18,7 +18,7 @@ for (const [tool, records] of [
   ['Constants', listConstants()],
 ] as const) {
   // The preview's origin stands for the app package, and the fixture fails on any other request.
-  test(`${tool} scrolls to its last row, virtualised and offline`, async ({ page }) => {
+  test(`${tool} reaches its last row with only the nearby rows mounted`, async ({ page }) => {
     test.slow();
     await page.goto('/');
     await openTool(page, tool);

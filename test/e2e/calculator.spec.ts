@@ -1,5 +1,6 @@
 import { expect, test } from './fixtures';
 import {
+  dragTouchPoints,
   fillFields,
   getButton,
   getField,
@@ -78,15 +79,7 @@ test('undo restores a History row that was swiped away', async ({ page }) => {
   await page.goto('/?sample');
   await openTab(page, 'History');
   const row = getButton(page, /^LED resistor/);
-  const { y, height } = await row.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  for (const [index, x] of [300, 270, 220, 160, 100].entries()) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: index === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x, y: y + height / 2 }],
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await dragTouchPoints(row, [[100, -100]]);
   await expect(row).toBeHidden();
   await pressButton(page, 'Undo');
   await expect(row).toBeVisible();

@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { getField, openTool, selectRadio } from './pageActions';
+import { convertValue } from './scenes/converter';
 
 const CONVERSIONS = [
   ['Temperature', '100', '373.15 K'],
@@ -10,9 +10,7 @@ const CONVERSIONS = [
 for (const [category, text, expected] of CONVERSIONS) {
   test(`${category}: ${text} shows "${expected}"`, async ({ page }) => {
     await page.goto('/');
-    await openTool(page, 'Converter');
-    await selectRadio(page, category);
-    await getField(page, /^From /).fill(text);
+    await convertValue(page, category, text);
     await expect(page.getByText(expected, { exact: true })).toBeInViewport();
   });
 }

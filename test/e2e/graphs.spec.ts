@@ -1,9 +1,9 @@
-import { expect, test, type Page } from '@playwright/test';
-import { getButton, getField, openTool, pressButton } from './pageActions';
+import type { Page } from '@playwright/test';
+import { expect, test } from './fixtures';
+import { dragTouchPoints, getButton, getField, openTool, pressButton } from './pageActions';
 import { getChartElement, openNewPlot } from './scenes/graphs';
 
 const SINE_FIELDS = { 'From x': '0', 'To x': '6.283', 'Expression in x': 'sin(x)' };
-const TOUCH_STEP_COUNT = 10;
 
 /** Opens sin(x), and returns a function that reads the last message that the chart page received. */
 async function openSineChart(page: Page) {
@@ -16,23 +16,6 @@ async function openSineChart(page: Page) {
     return texts;
   });
   return () => messages.evaluate(texts => JSON.parse(texts.at(-1) ?? 'null'));
-}
-
-/** Moves one finger for each [start, end] pair of horizontal offsets from the chart's centre. */
-async function moveFingers(page: Page, offsets: [number, number][]) {
-  const { x, y, width, height } = await page.locator('iframe').boundingBox();
-  const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= TOUCH_STEP_COUNT; step++) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: offsets.map(([start, end], id) => ({
-        id,
-        x: x + width / 2 + start + ((end - start) * step) / TOUCH_STEP_COUNT,
-        y: y + height / 2,
-      })),
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test.beforeEach(({ page }) => page.goto('/'));
@@ -57,7 +40,7 @@ test('saving "sin(x" shows a parse error and stores nothing', async ({ page }) =
 
 test('a two-finger pinch narrows the range and resamples it', async ({ page }) => {
   const readChartData = await openSineChart(page);
-  await moveFingers(page, [
+  await dragTouchPoints(page.locator('iframe'), [
     [-30, -120],
     [30, 120],
   ]);
@@ -72,7 +55,7 @@ test('a two-finger pinch narrows the range and resamples it', async ({ page }) =
 
 test('a drag moves the range without resizing it', async ({ page }) => {
   const readChartData = await openSineChart(page);
-  await moveFingers(page, [[75, -75]]);
+  await dragTouchPoints(page.locator('iframe'), [[75, -75]]);
   await expect(async () => {
     const { min, max } = (await readChartData()).viewport.x;
     expect(min).toBeGreaterThan(3);

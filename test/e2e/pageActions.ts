@@ -1,4 +1,6 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+
+const TOUCH_STEP_COUNT = 10;
 
 /** A string matches the whole accessible name; a pattern can match a part. */
 type Name = string | RegExp;
@@ -48,4 +50,21 @@ export async function openFormula(page: Page, name: string) {
 export async function openCalculator(page: Page, formulaName: string) {
   await openFormula(page, formulaName);
   await pressButton(page, 'Solve');
+}
+
+/** Drags one touch point for each [start, end] pair of horizontal offsets from `target`'s center. */
+export async function dragTouchPoints(target: Locator, offsets: [number, number][]) {
+  const { x, y, width, height } = await target.boundingBox();
+  const session = await target.page().context().newCDPSession(target.page());
+  for (let step = 0; step <= TOUCH_STEP_COUNT; step++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: offsets.map(([start, end], id) => ({
+        id,
+        x: x + width / 2 + start + ((end - start) * step) / TOUCH_STEP_COUNT,
+        y: y + height / 2,
+      })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

@@ -24,11 +24,11 @@ export async function waitForStableLayout(page: Page) {
     const frameStates = page.frames().map(frame =>
       frame.evaluate(async () => {
         await document.fonts.ready;
-        return `${document.readyState} ${document.body?.innerHTML.length}`;
+        return `readyState=${document.readyState} ${document.body?.innerHTML}`;
       }),
     );
     const state = (await Promise.all(frameStates)).join();
-    const wasSame = state === previousState && !/loading|interactive/.test(state);
+    const wasSame = state === previousState && !/readyState=(loading|interactive)/.test(state);
     previousState = state;
     return wasSame;
   }

@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect, test } from './fixtures';
 import { getButton, getField, pressButton } from './pageActions';
 import { enterEquation, enterSystem } from './scenes/solver';
 

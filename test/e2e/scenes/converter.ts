@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { getField, openTool, pressButton, selectRadio, typeQuery } from '../pageActions';
 import type { Scene } from '../scene';
 
-async function convertValue(page: Page, category: string, text: string) {
+export async function convertValue(page: Page, category: string, text: string) {
   await openTool(page, 'Converter');
   await selectRadio(page, category);
   await getField(page, /^From /).fill(text);
