@@ -1,5 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { createSeededRepository, openTool, pressButton, renderApp, typeQuery } from './appDriver';
+import {
+  createSeededRepository,
+  dispatchEvent,
+  openTool,
+  pressButton,
+  renderApp,
+  typeQuery,
+} from './appDriver';
 
 function listRecentTitles() {
   return screen
@@ -24,6 +31,10 @@ test.each([
 });
 
 describe('search', () => {
+  function listShowMoreButtons() {
+    return screen.queryAllByRole('button', { name: /^Show \d+ more/ });
+  }
+
   test('groups the matches by kind', async () => {
     await renderApp();
     await typeQuery('mercury');
@@ -36,6 +47,16 @@ describe('search', () => {
     await typeQuery('bohr radius');
     await pressButton(/^Bohr radius,/);
     expect(screen.getAllByHintText('Copies the value')[0]).toHaveAccessibleName(/^Bohr radius/);
+  });
+
+  test('collapses an expanded section when the query changes', async () => {
+    await renderApp();
+    await typeQuery('energy');
+    const collapsedSectionCount = listShowMoreButtons().length;
+    await typeQuery('energ');
+    await dispatchEvent(listShowMoreButtons()[0], 'press');
+    await typeQuery('energy');
+    expect(listShowMoreButtons()).toHaveLength(collapsedSectionCount);
   });
 
   test('without matches, offers to clear the search', async () => {

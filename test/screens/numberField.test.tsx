@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import {
   dispatchEvent,
+  fillFields,
   focusField,
+  getButton,
   getField,
   pressButton,
   queryButton,
@@ -38,6 +40,15 @@ describe('the keypad', () => {
     await openAccelerationForm({ Mass: '' }, { getDecimalSeparator: () => ',' });
     await pressKeys('1', 'Decimal comma', '5');
     expect(getField('Mass')).toHaveDisplayValue('1,5');
+  });
+
+  test('types the separator that the form parses after a locale change', async () => {
+    const getDecimalSeparator = jest.fn(() => '.');
+    await openAccelerationForm({}, { getDecimalSeparator });
+    getDecimalSeparator.mockReturnValue(',');
+    await fillFields({ 'Net force': '3', Mass: '' });
+    await pressKeys('1', /^Decimal /, '5', '0', '0');
+    expect(getButton('Acceleration: 2 m/s²')).toBeOnTheScreen();
   });
 
   test('Next moves to the following field', async () => {

@@ -1,6 +1,7 @@
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import type { ItemKind, ItemReference } from '../../api/catalog';
 import { prepareSearchIndex, searchCatalog } from '../../api/search';
+import { useAnnouncement } from '../providers/useAnnouncement';
 
 /** Lets the screen's transition and first frames finish before indexing starts. */
 const INDEXING_DELAY_MS = 600;
@@ -30,5 +31,6 @@ export function useCatalogSearch(query: string, kind?: ItemKind): CatalogSearch 
     () => (hasQuery && isIndexReady ? searchCatalog(deferredQuery, { kind }) : null),
     [hasQuery, isIndexReady, deferredQuery, kind],
   );
+  useAnnouncement(matches?.length ? `Matches: ${matches.length}` : undefined);
   return { matches, isPending: query.trim() !== '' && !isIndexReady };
 }

@@ -1,13 +1,10 @@
 import { useMemo } from 'react';
 import type { NumberFormat } from '../../api/numbers';
-import { useServices } from './services';
+import { useDecimalSeparator } from './DecimalSeparatorProvider';
 import { useUserData } from './StoreProvider';
 
 export function useNumberFormat(): NumberFormat {
-  const { getDecimalSeparator } = useServices();
+  const decimalSeparator = useDecimalSeparator();
   const sigFigs = useUserData(userData => userData.settings.sigFigs);
-  return useMemo(
-    () => ({ sigFigs, decimalSeparator: getDecimalSeparator() }),
-    [sigFigs, getDecimalSeparator],
-  );
+  return useMemo(() => ({ sigFigs, decimalSeparator }), [sigFigs, decimalSeparator]);
 }

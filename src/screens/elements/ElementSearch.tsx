@@ -3,13 +3,11 @@ import { getElement, listElements } from '../../api/catalog';
 import { useCatalogSearch } from '../../components/catalog/useCatalogSearch';
 import { SearchField } from '../../components/inputs/SearchField';
 import { NoSearchResults } from '../../components/layout/NoSearchResults';
-import { useAnnouncement } from '../../components/providers/useAnnouncement';
 import { ElementList } from './ElementList';
 
 export function ElementSearch({ onSelect }: { onSelect: (symbol: string) => void }): ReactElement {
   const [query, setQuery] = useState('');
   const { matches, isPending } = useCatalogSearch(query, 'element');
-  useAnnouncement(matches?.length ? `Matches: ${matches.length}` : undefined);
   return (
     <>
       <SearchField

@@ -5,7 +5,6 @@ import { GroupedList } from '../../components/layout/GroupedList';
 import { ListRow } from '../../components/layout/ListRow';
 import { NoSearchResults } from '../../components/layout/NoSearchResults';
 import { groupIntoSections, type ListSection } from '../../components/layout/sections';
-import { useAnnouncement } from '../../components/providers/useAnnouncement';
 import { useNumberFormat } from '../../components/providers/useNumberFormat';
 import { openItem, useOpenFormula, useRootNavigation } from '../routes';
 import { summarizeItem } from './summarizeItem';
@@ -45,6 +44,12 @@ function buildSections(
   });
 }
 
+/** The sections that the user expanded in the results of `query`. */
+interface Expansion {
+  query: string;
+  kinds: ItemKind[];
+}
+
 interface SearchResultsProps {
   query: string;
   matches: readonly ItemReference[];
@@ -55,8 +60,8 @@ export function SearchResults({ query, matches, onClear }: SearchResultsProps): 
   const navigation = useRootNavigation();
   const openFormula = useOpenFormula();
   const { decimalSeparator } = useNumberFormat();
-  const [expandedKinds, setExpandedKinds] = useState<ItemKind[]>([]);
-  useAnnouncement(matches.length > 0 ? `Matches: ${matches.length}` : undefined);
+  const [expansion, setExpansion] = useState<Expansion>({ query, kinds: [] });
+  const expandedKinds = expansion.query === query ? expansion.kinds : [];
 
   function renderRow({ hiddenCount, ...reference }: ResultRow): ReactElement | undefined {
     if (hiddenCount) {
@@ -65,7 +70,7 @@ export function SearchResults({ query, matches, onClear }: SearchResultsProps): 
           title={`Show ${hiddenCount} more`}
           titleColor="primary"
           trailingIcon="chevron-down"
-          onPress={() => setExpandedKinds([...expandedKinds, reference.kind])}
+          onPress={() => setExpansion({ query, kinds: [...expandedKinds, reference.kind] })}
         />
       );
     }
