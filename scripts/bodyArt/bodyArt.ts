@@ -11,7 +11,7 @@ export type Feature = (seed: number) => MapLayers;
 /** Red, green and blue, each from 0 to 255. */
 export type Rgb = readonly [number, number, number];
 
-export interface Ring {
+interface Ring {
   /** In equatorial radii. */
   radii: readonly [inner: number, outer: number];
   color: Rgb;

@@ -1,6 +1,6 @@
 import type { Bitmap } from './bodyArt';
 
-export interface ColorCluster {
+interface ColorCluster {
   pixelIndices: Uint32Array;
   /** Premultiplied RGBA. */
   meanColor: number[];

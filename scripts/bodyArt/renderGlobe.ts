@@ -10,6 +10,7 @@ import {
   normalizeVector,
   rotateVector,
   scaleVector,
+  toDegrees,
   toRadians,
   type Vector,
 } from './vectors';
@@ -53,9 +54,8 @@ function computeIllumination(normal: Vector, downhill: Vector, lightDirection: V
 function shadeSurface({ art, maps, lightDirection }: Scene, point: Vector): Rgb {
   const [x, y, z] = point;
   const tilt = toRadians(art.viewLatitude ?? 0);
-  const latitude =
-    Math.asin(clampValue(y * Math.cos(tilt) + z * Math.sin(tilt), -1)) / toRadians(1);
-  const longitude = Math.atan2(x, z * Math.cos(tilt) - y * Math.sin(tilt)) / toRadians(1);
+  const latitude = toDegrees(Math.asin(clampValue(y * Math.cos(tilt) + z * Math.sin(tilt), -1)));
+  const longitude = toDegrees(Math.atan2(x, z * Math.cos(tilt) - y * Math.sin(tilt)));
   const albedo: Rgb = [
     sampleMap(maps.color, longitude, latitude, 0),
     sampleMap(maps.color, longitude, latitude, 1),

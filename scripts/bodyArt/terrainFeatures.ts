@@ -2,7 +2,7 @@
 import type { Feature } from './bodyArt';
 import { drawLines, drawRegion, FULL_MAP } from './colorFeatures';
 import { createRandom } from './random';
-import { toRadians } from './vectors';
+import { toDegrees, toRadians } from './vectors';
 
 type Crater = readonly [longitude: number, latitude: number, radius: number];
 
@@ -56,7 +56,7 @@ export function scatterCraters(count: number, maxRadius: number): Feature {
     const getRandom = createRandom(seed);
     const craters = Array.from({ length: count }, (_, index): Crater => [
       getRandom(-95, 95),
-      Math.asin(getRandom(-0.96, 0.96)) / toRadians(1),
+      toDegrees(Math.asin(getRandom(-0.96, 0.96))),
       MIN_CRATER_RADIUS + (maxRadius - MIN_CRATER_RADIUS) / (1 + (24 * index) / count),
     ]);
     return drawCraters(craters)(seed);

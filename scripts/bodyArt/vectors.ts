@@ -5,6 +5,10 @@ export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
+export function toDegrees(radians: number): number {
+  return radians / (Math.PI / 180);
+}
+
 export function clampValue(value: number, min = 0, max = 1): number {
   return Math.min(max, Math.max(min, value));
 }

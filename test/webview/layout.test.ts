@@ -45,7 +45,7 @@ test('no label overlaps the previous one', () => {
   checkLayouts(({ x, y }) => {
     for (const { labels } of [x, y]) {
       labels.slice(1).forEach((label, index) => {
-        const distance = Math.abs(label.centre - labels[index].centre);
+        const distance = Math.abs(label.center - labels[index].center);
         expect(distance).toBeGreaterThan((label.length + labels[index].length) / 2);
       });
     }
@@ -54,10 +54,10 @@ test('no label overlaps the previous one', () => {
 
 test('no label leaves the page', () => {
   checkLayouts(({ x, y, area, fontSize }, { width }) => {
-    for (const { centre, length } of x.labels)
-      expect(Math.min(centre, width - centre)).toBeGreaterThan(length / 2);
-    for (const { text, centre, length } of y.labels) {
-      expect(centre).toBeGreaterThan(length / 2);
+    for (const { center, length } of x.labels)
+      expect(Math.min(center, width - center)).toBeGreaterThan(length / 2);
+    for (const { text, center, length } of y.labels) {
+      expect(center).toBeGreaterThan(length / 2);
       expect(measureText(text) * fontSize).toBeLessThan(area.left - LABEL_MARGIN);
     }
   });

@@ -4,6 +4,7 @@ import { line } from 'd3-shape';
 import type { PlotPoint } from '../../src/api/plot';
 import type { ChartPageData, Viewport } from '../../src/components/math/pageMessages';
 import { clampValue, containsValue, getSpan } from '../../src/screens/graphs/viewport';
+import { setCssVariables } from '../setCssVariables';
 import { LABEL_MARGIN, PAGE_MARGIN, type AxisLabel, type ChartLayout } from './layout';
 
 type Scales = Record<'x' | 'y', ScaleLinear<number, number>>;
@@ -57,14 +58,14 @@ function drawGrid({ area, x, y }: ChartLayout, scales: Scales): void {
 function drawLabels(
   className: string,
   labels: AxisLabel[],
-  getPosition: (centre: number) => [x: number, y: number],
+  getPosition: (center: number) => [x: number, y: number],
 ): void {
   svg
     .selectAll(`.${className}`)
     .data(labels)
     .join('text')
     .attr('class', className)
-    .attr('transform', label => `translate(${getPosition(label.centre).join()})`)
+    .attr('transform', label => `translate(${getPosition(label.center).join()})`)
     .text(label => label.text);
 }
 
@@ -120,15 +121,14 @@ function drawMarker(
 export function drawChart(data: ChartPageData, layout: ChartLayout): void {
   const { area, fontSize } = layout;
   const scales = createScales(data.viewport, layout);
-  for (const [name, color] of Object.entries(data.colors))
-    container.style.setProperty(`--${name}`, color);
+  setCssVariables(container, data.colors);
   container.style.fontSize = `${data.fontSize}px`;
   svg.style('font-size', `${fontSize}px`);
 
   drawGrid(layout, scales);
   const xLabelRow = (area.bottom + container.clientHeight) / 2;
-  drawLabels('x-label', layout.x.labels, centre => [centre, xLabelRow]);
-  drawLabels('y-label', layout.y.labels, centre => [area.left - LABEL_MARGIN, centre]);
+  drawLabels('x-label', layout.x.labels, center => [center, xLabelRow]);
+  drawLabels('y-label', layout.y.labels, center => [area.left - LABEL_MARGIN, center]);
   drawCurve(data, layout, scales);
   drawMarker(data, layout, scales);
 }

@@ -3,10 +3,7 @@ import type { ChartPageData } from '../../src/components/math/pageMessages';
 import { clampValue, getSpan } from '../../src/screens/graphs/viewport';
 import { listTicks, type Tick } from './ticks';
 
-export interface LayoutOptions extends Pick<
-  ChartPageData,
-  'viewport' | 'fontSize' | 'decimalSeparator'
-> {
+interface LayoutOptions extends Pick<ChartPageData, 'viewport' | 'fontSize' | 'decimalSeparator'> {
   width: number;
   height: number;
   /** A lower bound for `area.left`. */
@@ -18,11 +15,11 @@ export interface LayoutOptions extends Pick<
 export interface AxisLabel {
   text: string;
   /** In pixels along the axis, as is `length`. */
-  centre: number;
+  center: number;
   length: number;
 }
 
-export interface AxisLayout {
+interface AxisLayout {
   tickValues: number[];
   labels: AxisLabel[];
 }
@@ -70,12 +67,12 @@ function placeLabels(axis: Axis, ticks: readonly Tick[]): AxisLabel[] {
   for (const { value, label: text } of ticks) {
     const length = axis.measureLabel(text);
     const inset = PAGE_MARGIN + length / 2;
-    const centre = clampValue(getPosition(axis, value), inset, axis.pageLength - inset);
+    const center = clampValue(getPosition(axis, value), inset, axis.pageLength - inset);
     const previous = labels[labels.length - 1];
     const gap = previous
-      ? Math.abs(centre - previous.centre) - (length + previous.length) / 2
+      ? Math.abs(center - previous.center) - (length + previous.length) / 2
       : Infinity;
-    if (gap >= LABEL_MARGIN) labels.push({ text, centre, length });
+    if (gap >= LABEL_MARGIN) labels.push({ text, center, length });
   }
   return labels;
 }

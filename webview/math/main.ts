@@ -5,6 +5,7 @@ import type {
   MathPageEvent,
 } from '../../src/components/math/pageMessages';
 import { connectToApp, postEvent } from '../bridge';
+import { setCssVariables } from '../setCssVariables';
 
 /** A line that is too wide shrinks to this fraction before it wraps at an operator. */
 const MIN_UNWRAPPED_SCALE = 0.8;
@@ -12,6 +13,8 @@ const MIN_UNWRAPPED_SCALE = 0.8;
 const MIN_WRAPPING_GAIN = 1.2;
 /** An unbreakable part, such as a fraction, shrinks to this size in points and then scrolls. */
 const MIN_FONT_SIZE = 10;
+/** The width in points that a shrunken line leaves free, so that rounding cannot overflow it. */
+const OVERFLOW_MARGIN = 4;
 
 const container = document.body.appendChild(document.createElement('main'));
 
@@ -45,7 +48,9 @@ function createBlock({ heading, latexLines }: MathBlock, index: number): HTMLEle
 
 function measureFittingScale(line: HTMLElement, className: string): number {
   line.className = className;
-  return line.scrollWidth > line.clientWidth ? (line.clientWidth - 4) / line.scrollWidth : 1;
+  return line.scrollWidth > line.clientWidth
+    ? (line.clientWidth - OVERFLOW_MARGIN) / line.scrollWidth
+    : 1;
 }
 
 /** Tries in turn: shrinking a little, removing the indent, wrapping, shrinking more, scrolling. */
@@ -74,10 +79,11 @@ function updateLayout(): void {
 }
 
 function renderPage({ blocks, mathFontSize, headingFontSize, colors }: MathPageData): void {
-  container.style.setProperty('--mathFontSize', `${mathFontSize}px`);
-  container.style.setProperty('--headingFontSize', `${headingFontSize}px`);
-  for (const [name, color] of Object.entries(colors))
-    container.style.setProperty(`--${name}`, color);
+  setCssVariables(container, {
+    ...colors,
+    mathFontSize: `${mathFontSize}px`,
+    headingFontSize: `${headingFontSize}px`,
+  });
   container.replaceChildren(...blocks.map(createBlock));
   updateLayout();
   // Fonts load on first use and change the widths.

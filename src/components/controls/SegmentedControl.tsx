@@ -31,6 +31,7 @@ export function SegmentedControl<Value>({
   columnCount,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  // Rounded down, so that the widths of a row never exceed 100% and wrap.
   const widthStyle = columnCount
     ? ({ width: `${Math.floor(1000 / columnCount) / 10}%` } as const)
     : styles.flexibleWidth;

@@ -35,7 +35,11 @@ export function SwipeToDelete({ testID, onDelete, children }: SwipeToDeleteProps
         toValue: 0,
         duration: isReducedMotion ? 0 : RETURN_DURATION_MS,
         useNativeDriver: false,
-      }).start(() => setTimeout(() => setIsSwiping(false), 0));
+      }).start(() => {
+        // With a duration of 0, this callback runs synchronously. The timeout keeps `isSwiping` true
+        // for a press event from the same release.
+        setTimeout(() => setIsSwiping(false), 0);
+      });
     },
   });
 

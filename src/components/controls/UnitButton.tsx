@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getUnit } from '../../api/catalog';
+import { getUnitLabel } from '../catalog/getUnitLabel';
 import { AppText } from '../theme/AppText';
 import { Icon } from '../theme/Icon';
 import { createThemedStyles } from '../theme/theme';
@@ -23,7 +24,7 @@ export function UnitButton({
 }: UnitButtonProps): ReactElement {
   const styles = useStyles();
   const unit = getUnit(unitId);
-  const unitLabel = unit.label || 'No unit';
+  const unitLabel = getUnitLabel(unit);
   const color = isOnResult ? 'onResult' : 'onSurface';
   return (
     <Touchable

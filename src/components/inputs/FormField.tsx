@@ -45,6 +45,7 @@ export function FormField({
   const containerRef = useRef<View>(null);
   const { applyEdit, inputProps } = useTextEditing(text, onChangeText);
 
+  // Runs on every render, because `applyEdit` closes over the current `onChangeText`.
   useLayoutEffect(() =>
     actions.registerField(fieldId, {
       kind,

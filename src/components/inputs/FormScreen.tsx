@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Screen } from '../layout/Screen';
 import { useBottomInset } from '../layout/useBottomInset';
 import { useIsCompactHeight } from '../layout/useIsCompactHeight';
+import { useIsLandscape } from '../layout/useIsLandscape';
 import { useTheme } from '../theme/theme';
 import { MAX_CONTENT_WIDTH, spacing } from '../theme/tokens';
 import { ExpressionKeyRow, type ExpressionKey } from './ExpressionKeyRow';
@@ -38,7 +38,7 @@ export function FormScreen({
   children,
 }: FormScreenProps): ReactElement {
   const { isLargeText } = useTheme();
-  const frame = useSafeAreaFrame();
+  const isLandscape = useIsLandscape();
   const isCompactHeight = useIsCompactHeight();
   const bottomInset = useBottomInset();
   const { activeField, actions } = useActiveField();
@@ -60,10 +60,12 @@ export function FormScreen({
     [actions, activeFieldId],
   );
 
-  const keypad = activeField?.kind === 'number' && (
+  const hasKeypad = activeField?.kind === 'number';
+  const hasKeyRow = activeField?.kind === 'expression' && expressionKeys !== undefined;
+  const keypad = hasKeypad && (
     <Keypad actions={actions} nextFieldId={fieldIds[activeIndex + 1]} onEdit={editActiveField} />
   );
-  const keyRow = activeField?.kind === 'expression' && expressionKeys && (
+  const keyRow = hasKeyRow && (
     <ExpressionKeyRow
       keys={expressionKeys}
       onEdit={editActiveField}
@@ -71,12 +73,11 @@ export function FormScreen({
     />
   );
   const pinnedResult = !isLargeText && result && <View style={styles.pinnedResult}>{result}</View>;
-  const isLandscape = frame.width > frame.height;
-  const hasSideKeypad = keypad && isLandscape;
+  const hasSideKeypad = hasKeypad && isLandscape;
   // On a phone in landscape, the keyboard and the key row leave room for the field alone.
-  const isHeaderHidden = keyRow && isLandscape && isCompactHeight;
+  const isHeaderHidden = hasKeyRow && isLandscape && isCompactHeight;
   const bottomSpacer = <View style={{ height: bottomInset }} />;
-  const footer = !hasSideKeypad && (pinnedResult || keypad || keyRow) && (
+  const footer = !hasSideKeypad && (pinnedResult || hasKeypad || hasKeyRow) && (
     <>
       {pinnedResult}
       {keyRow}

@@ -1,18 +1,26 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber, parseNumber, type ParsedNumber } from '../../api/numbers';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import {
+  formatNumber,
+  parseNumber,
+  type InvalidNumberReason,
+  type ParsedNumber,
+} from '../../api/numbers';
 import { Button } from '../controls/Button';
 import { useNumberFormat } from '../providers/useNumberFormat';
 import { AppText } from '../theme/AppText';
+import { useTheme } from '../theme/theme';
 import { spacing } from '../theme/tokens';
 import { VERBATIM_INPUT_PROPS } from './AppTextInput';
 import { FieldError } from './FieldError';
 import { useForm } from './formContext';
 import { FormField, type FormFieldProps } from './FormField';
 
-type InvalidReason = Extract<ParsedNumber, { status: 'invalid' }>['reason'];
+/** The screen width that each column of a NumberFieldRow needs at the default text size. */
+const MIN_COLUMN_WIDTH = 93;
 
-const INVALID_NUMBER_MESSAGES: Record<InvalidReason, string> = {
+const INVALID_NUMBER_MESSAGES: Record<InvalidNumberReason, string> = {
   incomplete: 'This number isn’t finished',
   'not-a-number': 'This isn’t a number',
   overflow: 'This number is too large',
@@ -115,9 +123,24 @@ function ColumnMessage(fieldProps: NumberFieldProps): ReactElement {
   );
 }
 
-/** Number fields side by side. Each message names its field and takes the full width of the row. */
+/**
+ * Number fields side by side, or stacked if the text is large or the screen narrow. In a row, each
+ * message names its field and takes the full width.
+ */
 export function NumberFieldRow({ fields }: { fields: readonly NumberFieldProps[] }): ReactElement {
+  const { fontScale, isLargeText } = useTheme();
+  const { width } = useSafeAreaFrame();
   const groupRef = useRef<View>(null);
+
+  if (isLargeText || width < fields.length * MIN_COLUMN_WIDTH * fontScale) {
+    return (
+      <>
+        {fields.map(field => (
+          <NumberField key={field.fieldId} {...field} />
+        ))}
+      </>
+    );
+  }
   return (
     <View ref={groupRef} collapsable={false}>
       <View style={styles.row}>

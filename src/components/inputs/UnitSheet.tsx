@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { getUnit, type Unit } from '../../api/catalog';
 import { formatNumber, type NumberFormat } from '../../api/numbers';
 import { convertUnit } from '../../api/units';
+import { getUnitLabel } from '../catalog/getUnitLabel';
 import { ListRow } from '../layout/ListRow';
 import { useNumberFormat } from '../providers/useNumberFormat';
 import { Icon } from '../theme/Icon';
@@ -50,7 +51,7 @@ export function UnitSheet({
             color={isSelected ? 'primary' : 'outline'}
           />
         }
-        title={unit.label || 'No unit'}
+        title={getUnitLabel(unit)}
         caption={unit.name}
         value={values
           ?.map(value => formatConversion(value, selectedUnitId, unit.id, format))

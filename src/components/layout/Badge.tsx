@@ -8,7 +8,7 @@ import { radius, spacing, type AccentName } from '../theme/tokens';
 const LONG_SYMBOL_LENGTH = 8;
 const LONG_SYMBOL_SIZE = 16;
 
-export type BadgeProps = { accent: AccentName } & (
+type BadgeProps = { accent: AccentName } & (
   { icon: IconName } | { symbol: string; isUpright?: boolean }
 );
 

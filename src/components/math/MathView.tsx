@@ -50,7 +50,7 @@ export function MathView({
           text !== '' && (
             <AppText
               variant={hasSteps ? 'body' : 'value'}
-              style={[styles.fallback, !hasSteps && styles.centred]}
+              style={[styles.fallback, !hasSteps && styles.centered]}
             >
               {text}
             </AppText>
@@ -63,5 +63,5 @@ export function MathView({
 
 const styles = StyleSheet.create({
   fallback: { padding: spacing.lg },
-  centred: { textAlign: 'center' },
+  centered: { textAlign: 'center' },
 });

@@ -31,6 +31,8 @@ interface ResultCardProps {
   unit?: UnitButtonProps;
   /** Limits the height, so that many values scroll instead of covering the form. */
   isPinned?: boolean;
+  /** The height limit of the content while `isPinned`. Defaults to a fraction of the screen. */
+  maxPinnedHeight?: number;
 }
 
 /** Shows and announces a result. Pressing it opens the full values, with Copy. */
@@ -41,6 +43,7 @@ export function ResultCard({
   note,
   unit,
   isPinned = false,
+  maxPinnedHeight,
 }: ResultCardProps): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();
@@ -104,7 +107,7 @@ export function ResultCard({
             keyboardShouldPersistTaps="always"
             alwaysBounceVertical={false}
             persistentScrollbar
-            style={{ maxHeight: frame.height * MAX_PINNED_HEIGHT_FRACTION }}
+            style={{ maxHeight: maxPinnedHeight ?? frame.height * MAX_PINNED_HEIGHT_FRACTION }}
           >
             {body}
           </ScrollView>

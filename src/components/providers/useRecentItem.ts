@@ -2,7 +2,10 @@ import { useEffect } from 'react';
 import type { ItemKind } from '../../api/catalog';
 import { useStore } from './StoreProvider';
 
-/** Adds the opened item to Home's Recent strip. The user made no change, so a failure is silent. */
+/**
+ * Adds the opened item to Home's Recent strip, and stores a formula's `refId` as
+ * `settings.lastFormulaId`. The user made no change, so a failure is silent.
+ */
 export function useRecentItem(kind: ItemKind, refId: string | undefined): void {
   const store = useStore();
   useEffect(() => {

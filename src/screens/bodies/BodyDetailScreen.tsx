@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { getBody } from '../../api/catalog';
 import { RowCard } from '../../components/layout/Card';
+import { Footnote } from '../../components/layout/Footnote';
 import { PropertyGrid } from '../../components/layout/PropertyGrid';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -14,7 +15,6 @@ import { buildRelatedSections } from './bodyHierarchy';
 import { formatBodyNotes } from './bodyNotes';
 import { listBodyProperties } from './bodyProperties';
 import { BodyRow } from './BodyRow';
-import { Footnote } from './Footnote';
 
 export function BodyDetailScreen({ route }: RootScreenProps<'BodyDetail'>): ReactElement {
   const body = getBody(route.params.bodyId);

@@ -1,12 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { getDataVersion } from '../../api/catalog';
+import { Footnote } from '../../components/layout/Footnote';
 import { GroupedList } from '../../components/layout/GroupedList';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { buildOverviewSections } from './bodyHierarchy';
 import { MOON_COUNT_DATE } from './bodyProperties';
 import { BodyRow } from './BodyRow';
-import { Footnote } from './Footnote';
 import { SolarSystemBanner } from './SolarSystemBanner';
 
 export function SolarSystemScreen(): ReactElement {

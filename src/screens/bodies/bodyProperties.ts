@@ -19,7 +19,7 @@ function countSignificantDigits(value: number): number {
   return value.toExponential().split('e')[0].replace('.', '').length;
 }
 
-function compareWithEarth(
+function formatEarthRatio(
   body: Body,
   field: 'massKg' | 'radiusKm' | 'gravityMs2',
   separator: DecimalSeparator,
@@ -90,19 +90,19 @@ export function listBodyProperties(body: Body, separator: DecimalSeparator): Pro
       label: 'Mass',
       value: body.massKg,
       unit: 'kg',
-      caption: compareWithEarth(body, 'massKg', separator),
+      caption: formatEarthRatio(body, 'massKg', separator),
     },
     {
       label: 'Mean radius',
       value: body.radiusKm,
       unit: 'km',
-      caption: compareWithEarth(body, 'radiusKm', separator),
+      caption: formatEarthRatio(body, 'radiusKm', separator),
     },
     {
       label: 'Surface gravity',
       value: body.gravityMs2,
       unit: 'm/s²',
-      caption: compareWithEarth(body, 'gravityMs2', separator),
+      caption: formatEarthRatio(body, 'gravityMs2', separator),
     },
     getOrbitalPeriod(body, separator),
     getParentDistance(body, separator),

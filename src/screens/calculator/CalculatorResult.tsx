@@ -6,7 +6,7 @@ import { ResultCard } from '../../components/math/ResultCard';
 import { createResultValue } from '../../components/math/resultValues';
 import { useNumberFormat } from '../../components/providers/useNumberFormat';
 import { hasUnitPicker, type CalculatorForm } from './calculatorForm';
-import type { Evaluation } from './evaluateForm';
+import type { Evaluation } from './evaluateCalculatorForm';
 import { getInlineMeaning } from './inlineMeaning';
 import { describeMissingResult, describeResultNote } from './messages';
 

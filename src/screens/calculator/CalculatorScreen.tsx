@@ -19,14 +19,14 @@ import {
   listInputVariables,
 } from './calculatorForm';
 import { CalculatorResult } from './CalculatorResult';
-import { evaluateForm } from './evaluateForm';
+import { evaluateCalculatorForm } from './evaluateCalculatorForm';
 import { FormulaCard } from './FormulaCard';
 import { describeInputError } from './messages';
 import { SaveDialog } from './SaveDialog';
 import { SolveForSelector } from './SolveForSelector';
 import { useCalculatorForm } from './useCalculatorForm';
 import { VariableField } from './VariableField';
-import { Working } from './Working';
+import { SolutionSteps } from './SolutionSteps';
 
 export function CalculatorScreen({ route }: RootScreenProps<'Calculator'>): ReactElement {
   const format = useNumberFormat();
@@ -46,7 +46,7 @@ export function CalculatorScreen({ route }: RootScreenProps<'Calculator'>): Reac
   );
   const selectUnknown = useCallback(
     (symbol: string) =>
-      updateForm(current => changeUnknown(current, symbol, evaluateForm(current).roots)),
+      updateForm(current => changeUnknown(current, symbol, evaluateCalculatorForm(current).roots)),
     [updateForm],
   );
 
@@ -61,7 +61,7 @@ export function CalculatorScreen({ route }: RootScreenProps<'Calculator'>): Reac
   );
   const details = (
     <>
-      <Working formula={formula} evaluation={evaluation} />
+      <SolutionSteps formula={formula} evaluation={evaluation} />
       {isFormEmpty(form) ? (
         <Button
           variant="tonal"

@@ -6,7 +6,7 @@ import { truncateTitle } from '../../components/inputs/titles';
 import { useStore } from '../../components/providers/StoreProvider';
 import { useWriteActions } from '../../components/providers/useWriteActions';
 import { useRootNavigation } from '../routes';
-import type { Evaluation } from './evaluateForm';
+import type { Evaluation } from './evaluateCalculatorForm';
 
 interface SaveDialogProps {
   formula: Formula;

@@ -123,10 +123,10 @@ export function changeUnknown(
 ): CalculatorForm {
   const { text, unitId } = form.fields[form.solveFor];
   const parsed = parseNumber(text, form.decimalSeparator);
-  const holdsRoot =
+  const isFieldValueRoot =
     parsed.status === 'ok' &&
     roots.some(root => Math.abs(root - parsed.value) <= ROUND_TRIP_TOLERANCE * Math.abs(root));
-  if (roots.length === 0 || holdsRoot) return { ...form, solveFor };
+  if (roots.length === 0 || isFieldValueRoot) return { ...form, solveFor };
   const value = roots.find(root => root > 0) ?? roots[roots.length - 1];
   return { ...insertQuantity(form, form.solveFor, { value, unitId }), solveFor };
 }

@@ -1,9 +1,9 @@
 import { findUnit, listBodies, listConstants, type Body, type Quantity } from '../../api/catalog';
 import type { SavedCalculation } from '../../api/storage';
 import type { ListSection } from '../../components/layout/sections';
-import type { RecentResult } from '../../components/providers/RecentResultsProvider';
+import type { RecentResult } from '../../components/providers/recentResults';
 
-export interface InsertableValue extends Quantity {
+interface InsertableValue extends Quantity {
   key: string;
   title: string;
 }

@@ -1,21 +1,17 @@
-import type {
-  BoundViolation,
-  FormulaResult,
-  InputError,
-  RejectedRoot,
-  SolvedFormula,
-} from '../../api/calculator';
+import type { BoundViolation, InputError, RejectedRoot, SolvedFormula } from '../../api/calculator';
 import type { FormulaVariable } from '../../api/catalog';
 import type { NumberFormat } from '../../api/numbers';
 import { formatQuantity } from '../../api/units';
 import type { CalculatorForm } from './calculatorForm';
-import type { Evaluation } from './evaluateForm';
+import type { Evaluation } from './evaluateCalculatorForm';
 import { getInlineMeaning } from './inlineMeaning';
+
+/** A bound keeps its digits at a low setting, or −273.2 °C would be "less than −273 °C". */
+const BOUND_SIG_FIGS = 9;
 
 /** "less than 0 kg" */
 export function describeViolation({ reason, bound }: BoundViolation, format: NumberFormat): string {
-  // A bound keeps its digits at a low setting, or −273.2 °C would be "less than −273 °C".
-  const boundText = formatQuantity(bound, { ...format, sigFigs: 9 });
+  const boundText = formatQuantity(bound, { ...format, sigFigs: BOUND_SIG_FIGS });
   return `${reason === 'below-min' ? 'less' : 'more'} than ${boundText}`;
 }
 
@@ -65,7 +61,7 @@ function listRemarks(result: SolvedFormula, unitId: string, format: NumberFormat
   return remarks;
 }
 
-function getExcess({ value, bound }: RejectedRoot): number {
+function getDistanceFromBound({ value, bound }: RejectedRoot): number {
   return Math.abs(value - bound.value);
 }
 
@@ -77,7 +73,7 @@ export function describeResultNote(
     return listRemarks(result, request.resultUnitId, format).join('. ') || undefined;
   if (result.status !== 'no-solution' || result.rejectedRoots.length === 0) return undefined;
   const [root] = [...result.rejectedRoots].sort(
-    (first, second) => getExcess(first) - getExcess(second),
+    (first, second) => getDistanceFromBound(first) - getDistanceFromBound(second),
   );
   const rootText = formatQuantity({ value: root.value, unitId: request.resultUnitId }, format);
   return `It would be ${rootText}, but can’t be ${describeViolation(root, format)}`;

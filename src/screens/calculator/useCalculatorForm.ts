@@ -5,7 +5,7 @@ import { useRecentResults } from '../../components/providers/RecentResultsProvid
 import { useStore } from '../../components/providers/StoreProvider';
 import { useNumberFormat } from '../../components/providers/useNumberFormat';
 import { createForm, restoreCalculation, type CalculatorForm } from './calculatorForm';
-import { evaluateForm, type Evaluation } from './evaluateForm';
+import { evaluateCalculatorForm, type Evaluation } from './evaluateCalculatorForm';
 
 const DEFAULT_FORMULA_ID = 'newtons-second-law';
 
@@ -30,7 +30,7 @@ export function useCalculatorForm(
     const emptyForm = createForm(formula, decimalSeparator);
     return calculation ? restoreCalculation(emptyForm, calculation) : emptyForm;
   });
-  const evaluation = useMemo(() => evaluateForm(form), [form]);
+  const evaluation = useMemo(() => evaluateCalculatorForm(form), [form]);
 
   useEffect(() => {
     const { roots, request } = evaluation;

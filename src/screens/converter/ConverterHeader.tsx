@@ -2,7 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { ChipGroup } from '../../components/controls/ChipGroup';
 import { IconButton } from '../../components/controls/IconButton';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { EVERYDAY_CATEGORIES, getCategoryLabel } from './categories';
+import { CHIP_CATEGORIES, getCategoryLabel } from './categories';
 import { CategorySheet } from './CategorySheet';
 
 interface ConverterHeaderProps {
@@ -15,9 +15,9 @@ export const ConverterHeader = memo(function ConverterHeader({
   onChangeCategory,
 }: ConverterHeaderProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const chipCategories = EVERYDAY_CATEGORIES.includes(category)
-    ? EVERYDAY_CATEGORIES
-    : [category, ...EVERYDAY_CATEGORIES];
+  const chipCategories = CHIP_CATEGORIES.includes(category)
+    ? CHIP_CATEGORIES
+    : [category, ...CHIP_CATEGORIES];
   return (
     <>
       <ScreenHeader title="Converter">

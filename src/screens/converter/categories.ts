@@ -7,7 +7,7 @@ export interface UnitPair {
 }
 
 /** The categories that have a chip, in display order, each with its initial units. */
-const EVERYDAY_PAIRS = new Map<string, UnitPair>([
+const DEFAULT_PAIRS_BY_CATEGORY = new Map<string, UnitPair>([
   ['energy', { fromUnitId: 'eV', toUnitId: 'J' }],
   ['length', { fromUnitId: 'ft', toUnitId: 'm' }],
   ['mass', { fromUnitId: 'lb', toUnitId: 'kg' }],
@@ -26,11 +26,11 @@ const EVERYDAY_PAIRS = new Map<string, UnitPair>([
   ['charge', { fromUnitId: 'e', toUnitId: 'C' }],
 ]);
 
-export const EVERYDAY_CATEGORIES = [...EVERYDAY_PAIRS.keys()];
+export const CHIP_CATEGORIES = [...DEFAULT_PAIRS_BY_CATEGORY.keys()];
 
-/** Lists every category that has something to convert, the everyday ones first. */
+/** Lists every category that has something to convert, `CHIP_CATEGORIES` first. */
 export function listCategories(): string[] {
-  const categories = new Set([...EVERYDAY_CATEGORIES, ...listUnits().map(unit => unit.category)]);
+  const categories = new Set([...CHIP_CATEGORIES, ...listUnits().map(unit => unit.category)]);
   return [...categories].filter(category => listUnitsInCategory(category).length > 1);
 }
 
@@ -43,7 +43,9 @@ export function getCategoryLabel(category: string): string {
 export function getCategoryPair(category: string): UnitPair {
   const [baseUnit, secondUnit = baseUnit] = listUnitsInCategory(category);
   if (!baseUnit) return getCategoryPair(DEFAULT_SETTINGS.lastConverterCategory);
-  return EVERYDAY_PAIRS.get(category) ?? { fromUnitId: secondUnit.id, toUnitId: baseUnit.id };
+  return (
+    DEFAULT_PAIRS_BY_CATEGORY.get(category) ?? { fromUnitId: secondUnit.id, toUnitId: baseUnit.id }
+  );
 }
 
 export function swapUnits({ fromUnitId, toUnitId }: UnitPair): UnitPair {

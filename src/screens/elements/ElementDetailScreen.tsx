@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { getElement, listElements } from '../../api/catalog';
 import { IconButton } from '../../components/controls/IconButton';
 import { RowCard } from '../../components/layout/Card';
+import { Footnote } from '../../components/layout/Footnote';
 import { PropertyGrid } from '../../components/layout/PropertyGrid';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -10,22 +11,12 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { useNumberFormat } from '../../components/providers/useNumberFormat';
 import { useRecentItem } from '../../components/providers/useRecentItem';
-import { AppText } from '../../components/theme/AppText';
-import { spacing } from '../../components/theme/tokens';
 import type { RootScreenProps } from '../routes';
 import { explainMassNumber, listAtomProperties } from './atomProperties';
 import { describeElement } from '../../components/catalog/elementCategories';
 import { ElementCard } from './ElementCard';
 import { listConditionNotes, listPhysicalProperties } from './physicalProperties';
 import { PropertyRow } from './PropertyRow';
-
-function Footnote({ text }: { text: string }): ReactElement {
-  return (
-    <AppText variant="caption" color="onSurfaceVariant" style={styles.footnote}>
-      {text}
-    </AppText>
-  );
-}
 
 export function ElementDetailScreen({
   route,
@@ -78,7 +69,3 @@ export function ElementDetailScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  footnote: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
-});

@@ -3,6 +3,7 @@ import { StyleSheet, useAnimatedValue, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Card } from '../../components/layout/Card';
 import { useIsCompactHeight } from '../../components/layout/useIsCompactHeight';
+import { useIsLandscape } from '../../components/layout/useIsLandscape';
 import { useTheme } from '../../components/theme/theme';
 import { spacing } from '../../components/theme/tokens';
 import {
@@ -36,7 +37,7 @@ interface TableViewProps {
 export function TableView({ category, onChangeCategory, onSelect }: TableViewProps): ReactElement {
   const { isReducedMotion } = useTheme();
   const frame = useSafeAreaFrame();
-  const isLandscape = frame.width > frame.height;
+  const isLandscape = useIsLandscape();
   const overviewPitch = getOverviewPitch(frame.width, useIsCompactHeight());
 
   const scrollRef = useRef<TableScrollHandle>(null);

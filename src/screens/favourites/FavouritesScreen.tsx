@@ -11,6 +11,10 @@ import type { ListSection } from '../../components/layout/sections';
 import { useUserData } from '../../components/providers/StoreProvider';
 import { useOpenFormula, useRootNavigation } from '../routes';
 
+function isFormula(item: Formula | Constant): item is Formula {
+  return 'expression' in item;
+}
+
 /** Omits a favourite whose item has left the catalogue. */
 function buildSections(favourites: readonly Favourite[]): ListSection<Formula | Constant>[] {
   function listIds(kind: Favourite['kind']): string[] {
@@ -35,7 +39,7 @@ export function FavouritesScreen(): ReactElement {
         sections={sections}
         getKey={item => item.id}
         renderItem={item =>
-          'expression' in item ? (
+          isFormula(item) ? (
             <FormulaRow formula={item} onSelect={openFormula} />
           ) : (
             <ConstantRow constant={item} />

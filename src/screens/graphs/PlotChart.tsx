@@ -10,7 +10,7 @@ import { ChartPage } from './ChartPage';
 import { createChartState } from './chartState';
 import { ChartToolbar } from './ChartToolbar';
 import { describeValues, NO_REAL_POINT_MESSAGE } from './descriptions';
-import type { Curve } from './plotForm';
+import { isSameCurve, type Curve } from './plotForm';
 import { clampValue } from './viewport';
 
 /** The height of the rest of the editor at the default text size. */
@@ -49,8 +49,8 @@ export function PlotChart({
   const isStale = curve === undefined;
 
   const curveToDraw = isStale && !isExpressionEmpty ? state.curve : curve;
-  if (JSON.stringify(curveToDraw) !== JSON.stringify(state.curve))
-    setState(createChartState(curveToDraw));
+  // Resets `state` during render when the curve changes, so that no frame shows the previous curve.
+  if (!isSameCurve(curveToDraw, state.curve)) setState(createChartState(curveToDraw));
 
   if (hasPageFailed) {
     return (

@@ -28,13 +28,13 @@ export function PlotEditorScreen({
   const storedPlot = useUserData(({ plots }) =>
     plots.find(({ id }) => id === route.params?.plotId),
   );
-  const { form, curve, draft, errors, visibleErrors, hasChanges, changeForm, revealErrors } =
+  const { form, curve, draft, errors, visibleErrors, hasChanges, changeForm, markFieldsTouched } =
     usePlotForm(storedPlot);
   const [isSaved, setIsSaved] = useState(false);
   const isExpressionEmpty = errors.expression?.reason === 'empty';
 
   const savePlot = useSingleSubmit(async () => {
-    revealErrors(FIELD_IDS);
+    markFieldsTouched(FIELD_IDS);
     if (!draft) return false;
     const write = storedPlot ? store.updatePlot(storedPlot.id, draft) : store.addPlot(draft);
     const wasWritten = await reportWrite(write);
@@ -64,14 +64,14 @@ export function PlotEditorScreen({
           parseError={visibleErrors.expression}
           onChangeText={expression => changeForm({ expression })}
           onDeactivate={() => {
-            if (!isExpressionEmpty) revealErrors(['expression']);
+            if (!isExpressionEmpty) markFieldsTouched(['expression']);
           }}
         />
         <RangeFields
           form={form}
           errors={visibleErrors}
           onChange={changeForm}
-          onDeactivate={() => revealErrors(NUMBER_FIELD_IDS)}
+          onDeactivate={() => markFieldsTouched(NUMBER_FIELD_IDS)}
         />
         <ColourPicker value={form.colour} onChange={colour => changeForm({ colour })} />
         <PlotChart

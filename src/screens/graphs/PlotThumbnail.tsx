@@ -13,15 +13,15 @@ import {
 
 const STROKE_WIDTH = 2;
 
-function getStrokeStyle({ centre, length, angle }: Stroke): ViewStyle {
+function getStrokeStyle({ center, length, angle }: Stroke): ViewStyle {
   // The round ends overlap those of the adjacent strokes.
   const width = length + STROKE_WIDTH;
   return {
     width,
     // Unlike `left` and `top`, a translation is not rounded to whole pixels.
     transform: [
-      { translateX: centre.x - width / 2 },
-      { translateY: centre.y - STROKE_WIDTH / 2 },
+      { translateX: center.x - width / 2 },
+      { translateY: center.y - STROKE_WIDTH / 2 },
       { rotate: `${angle.toFixed(3)}rad` },
     ],
   };

@@ -1,11 +1,5 @@
 import type { ReactElement } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import {
-  NumberField,
-  NumberFieldRow,
-  type NumberFieldProps,
-} from '../../components/inputs/NumberField';
-import { useTheme } from '../../components/theme/theme';
+import { NumberFieldRow, type NumberFieldProps } from '../../components/inputs/NumberField';
 import {
   NUMBER_FIELD_IDS,
   type NumberFieldId,
@@ -14,8 +8,6 @@ import {
 } from './plotForm';
 
 const LABELS: Record<NumberFieldId, string> = { xMin: 'From x', xMax: 'To x', samples: 'Samples' };
-/** The screen width that three columns need at the default text size. */
-const MIN_ROW_WIDTH = 280;
 
 interface RangeFieldsProps {
   form: PlotForm;
@@ -24,15 +16,13 @@ interface RangeFieldsProps {
   onDeactivate: () => void;
 }
 
-/** The x-range and the sample count: in one row, or stacked when the text is large. */
+/** The x-range and the sample count. */
 export function RangeFields({
   form,
   errors,
   onChange,
   onDeactivate,
 }: RangeFieldsProps): ReactElement {
-  const { fontScale, isLargeText } = useTheme();
-  const { width } = useSafeAreaFrame();
   const fields = NUMBER_FIELD_IDS.map((fieldId): NumberFieldProps => ({
     fieldId,
     label: LABELS[fieldId],
@@ -42,12 +32,5 @@ export function RangeFields({
     onDeactivate,
   }));
 
-  if (!isLargeText && width >= MIN_ROW_WIDTH * fontScale) return <NumberFieldRow fields={fields} />;
-  return (
-    <>
-      {fields.map(field => (
-        <NumberField key={field.fieldId} {...field} />
-      ))}
-    </>
-  );
+  return <NumberFieldRow fields={fields} />;
 }

@@ -12,7 +12,7 @@ import { DEFAULT_X_RANGE, type Curve } from './plotForm';
 import {
   clampValue,
   containsValue,
-  getCentre,
+  getCenter,
   getScaleLimits,
   getSpan,
   panViewport,
@@ -29,7 +29,7 @@ export interface ChartState extends Pick<SampledPlot, 'segments' | 'yRange'> {
   tracedX?: number;
 }
 
-export type ZoomDirection = 'in' | 'out';
+type ZoomDirection = 'in' | 'out';
 
 const ZOOM_SCALES = { in: 0.5, out: 2 };
 /** A zoom that changes the spans by a smaller fraction has reached its limit. */
@@ -100,7 +100,7 @@ export function getTracedPoint({ expression, tracedX }: ChartState): PlotPoint |
   return { x: tracedX, y: evaluateExpression(expression, { x: tracedX }) };
 }
 
-/** The traced point, or else the curve's point nearest the centre, so that it stays in view. */
+/** The traced point, or else the curve's point nearest the center, so that it stays in view. */
 function findZoomAnchor(state: ChartState): PlotPoint {
   const { x: xRange, y: yRange } = state.viewport;
   const isVisible = ({ x, y }: PlotPoint): boolean =>
@@ -108,23 +108,23 @@ function findZoomAnchor(state: ChartState): PlotPoint {
   const tracedPoint = getTracedPoint(state);
   if (tracedPoint && isVisible(tracedPoint)) return tracedPoint;
 
-  const centre = getViewportCentre(state.viewport);
+  const center = getViewportCenter(state.viewport);
   const getDistance = ({ x, y }: PlotPoint): number =>
-    Math.hypot((x - centre.x) / getSpan(xRange), (y - centre.y) / getSpan(yRange));
+    Math.hypot((x - center.x) / getSpan(xRange), (y - center.y) / getSpan(yRange));
   const points = state.segments.flat().filter(isVisible);
   return points.reduce(
     (nearest, point) => (getDistance(point) < getDistance(nearest) ? point : nearest),
-    points[0] ?? centre,
+    points[0] ?? center,
   );
 }
 
-function getViewportCentre({ x, y }: Viewport): PlotPoint {
-  return { x: getCentre(x), y: getCentre(y) };
+function getViewportCenter({ x, y }: Viewport): PlotPoint {
+  return { x: getCenter(x), y: getCenter(y) };
 }
 
 export function zoomChart(state: ChartState, direction: ZoomDirection): ChartState {
   const { viewport, initialViewport } = state;
-  const anchor = direction === 'in' ? findZoomAnchor(state) : getViewportCentre(viewport);
+  const anchor = direction === 'in' ? findZoomAnchor(state) : getViewportCenter(viewport);
   return changeViewport(
     state,
     scaleViewport(viewport, initialViewport, ZOOM_SCALES[direction], anchor),
@@ -149,11 +149,11 @@ export function tracePoint(state: ChartState, x: number): ChartState {
   return { ...state, tracedX: clampValue(roundedX, range.min, range.max) };
 }
 
-/** Moves the trace by `stepCount` steps, or starts it at the centre if it is not in view. */
+/** Moves the trace by `stepCount` steps, or starts it at the center if it is not in view. */
 export function stepTrace(state: ChartState, stepCount: number): ChartState {
   const { tracedX, viewport } = state;
   if (tracedX === undefined || !containsValue(viewport.x, tracedX))
-    return tracePoint(state, getCentre(viewport.x));
+    return tracePoint(state, getCenter(viewport.x));
   const x = tracedX + stepCount * TRACE_STEP * getSpan(viewport.x);
   return tracePoint(state, clampValue(x, viewport.x.min, viewport.x.max));
 }

@@ -11,6 +11,7 @@ import { describeTitleError, truncateTitle } from '../../components/inputs/title
 
 export const NUMBER_FIELD_IDS = ['xMin', 'xMax', 'samples'] as const;
 export const FIELD_IDS = ['expression', ...NUMBER_FIELD_IDS, 'title'] as const;
+const CURVE_KEYS = ['expression', 'decimalSeparator', ...NUMBER_FIELD_IDS] as const;
 
 export type NumberFieldId = (typeof NUMBER_FIELD_IDS)[number];
 export type FieldId = (typeof FIELD_IDS)[number];
@@ -61,6 +62,10 @@ export function createPlotForm(plot: Plot | undefined, separator: DecimalSeparat
 
 export function isSameForm(first: PlotForm, second: PlotForm): boolean {
   return first.colour === second.colour && FIELD_IDS.every(id => first[id] === second[id]);
+}
+
+export function isSameCurve(first: Curve | undefined, second: Curve | undefined): boolean {
+  return CURVE_KEYS.every(key => first?.[key] === second?.[key]);
 }
 
 export function listInvalidFields(errors: PlotFormErrors): FieldId[] {

@@ -5,7 +5,7 @@ import { clampValue, getSpan } from './viewport';
 
 /** A straight line, in points from the top left corner of the thumbnail. */
 export interface Stroke {
-  centre: PlotPoint;
+  center: PlotPoint;
   length: number;
   /** In radians, clockwise from the x-axis. */
   angle: number;
@@ -43,7 +43,7 @@ function connectPoints(points: PlotPoint[]): Stroke[] {
   return points.slice(1).map((end, index) => {
     const start = points[index];
     return {
-      centre: { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 },
+      center: { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 },
       length: Math.hypot(end.x - start.x, end.y - start.y),
       angle: Math.atan2(end.y - start.y, end.x - start.x),
     };

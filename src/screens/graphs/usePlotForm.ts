@@ -15,21 +15,21 @@ import {
 interface PlotFormState extends PlotFormEvaluation {
   form: PlotForm;
   hasChanges: boolean;
-  /** The errors that `revealErrors` found and that the user has not corrected since. */
+  /** The errors of the touched fields. A field stops being touched once it is valid. */
   visibleErrors: PlotFormErrors;
   changeForm: (changes: Partial<PlotForm>) => void;
-  revealErrors: (fieldIds: readonly FieldId[]) => void;
+  markFieldsTouched: (fieldIds: readonly FieldId[]) => void;
 }
 
-/** A new error stays hidden until `revealErrors`, so that the layout does not move while typing. */
+/** A new error is hidden until `markFieldsTouched`, so that typing does not move the layout. */
 export function usePlotForm(storedPlot: Plot | undefined): PlotFormState {
   const { decimalSeparator } = useNumberFormat();
   const [initialForm] = useState(() => createPlotForm(storedPlot, decimalSeparator));
   const [form, setForm] = useState(initialForm);
   const evaluation = evaluatePlotForm(form, storedPlot, decimalSeparator);
   const invalidFieldIds = listInvalidFields(evaluation.errors);
-  const [revealedFieldIds, setRevealedFieldIds] = useState<FieldId[]>([]);
-  const visibleFieldIds = invalidFieldIds.filter(fieldId => revealedFieldIds.includes(fieldId));
+  const [touchedFieldIds, setTouchedFieldIds] = useState<FieldId[]>([]);
+  const visibleFieldIds = invalidFieldIds.filter(fieldId => touchedFieldIds.includes(fieldId));
 
   return {
     ...evaluation,
@@ -40,8 +40,8 @@ export function usePlotForm(storedPlot: Plot | undefined): PlotFormState {
     ),
     changeForm: changes => {
       setForm(current => ({ ...current, ...changes }));
-      setRevealedFieldIds(visibleFieldIds);
+      setTouchedFieldIds(visibleFieldIds);
     },
-    revealErrors: fieldIds => setRevealedFieldIds([...visibleFieldIds, ...fieldIds]),
+    markFieldsTouched: fieldIds => setTouchedFieldIds([...visibleFieldIds, ...fieldIds]),
   };
 }

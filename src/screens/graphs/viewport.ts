@@ -18,7 +18,7 @@ export function getSpan({ min, max }: AxisRange): number {
   return max - min;
 }
 
-export function getCentre(range: AxisRange): number {
+export function getCenter(range: AxisRange): number {
   return range.min + getSpan(range) / 2;
 }
 

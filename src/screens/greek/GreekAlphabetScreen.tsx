@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { listGreekLetters } from '../../api/catalog';
+import { findGreekLetter, listGreekLetters } from '../../api/catalog';
 import { CardSegment } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -18,7 +18,8 @@ const HIGHLIGHT_TOP_OFFSET = 48;
 
 export function GreekAlphabetScreen({ route }: RootScreenProps<'GreekAlphabet'>): ReactElement {
   const letters = listGreekLetters();
-  const highlightedLetter = letters.find(letter => letter.id === route.params?.letterId);
+  const letterId = route.params?.letterId;
+  const highlightedLetter = letterId === undefined ? undefined : findGreekLetter(letterId);
   const scrollRef = useRef<ScrollView>(null);
   const paddingBottom = useBottomInset() + spacing.lg;
   useRecentItem('greek-letter', highlightedLetter?.id);

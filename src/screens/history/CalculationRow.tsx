@@ -1,11 +1,10 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { findFormula, findUnit } from '../../api/catalog';
 import { printSymbolText } from '../../api/expression';
 import { formatNumber, type NumberFormat } from '../../api/numbers';
 import type { SavedCalculation } from '../../api/storage';
 import { formatQuantity } from '../../api/units';
 import { TOPIC_APPEARANCES } from '../../components/catalog/topics';
-import { TitleDialog } from '../../components/inputs/TitleDialog';
 import { Badge } from '../../components/layout/Badge';
 import { RecordRow } from '../../components/layout/RecordRow';
 import { useStore } from '../../components/providers/StoreProvider';
@@ -38,7 +37,6 @@ export const CalculationRow = memo(function CalculationRow({
   const format = useNumberFormat();
   const { showToast } = useToastActions();
   const { reportWrite, deleteWithUndo } = useWriteActions();
-  const [isRenaming, setIsRenaming] = useState(false);
   const { id, title } = calculation;
   const formula = findFormula(calculation.formulaId);
   const { icon, accent } = formula ? TOPIC_APPEARANCES[formula.topic] : REMOVED_FORMULA_APPEARANCE;
@@ -49,27 +47,17 @@ export const CalculationRow = memo(function CalculationRow({
   }
 
   return (
-    <>
-      <RecordRow
-        leading={<Badge icon={icon} accent={accent} />}
-        title={title}
-        subtitle={formatResults(calculation, format)}
-        caption={formula?.name ?? 'Formula no longer available'}
-        onPress={openCalculation}
-        onDelete={() => deleteWithUndo('calculations', id, `“${title}” deleted`)}
-        actions={[{ label: 'Rename', icon: 'pencil-outline', onPress: () => setIsRenaming(true) }]}
-      />
-      {isRenaming && (
-        <TitleDialog
-          heading="Rename calculation"
-          initialTitle={title}
-          primaryAction={{
-            label: 'Rename',
-            onSubmit: newTitle => reportWrite(store.updateCalculation(id, { title: newTitle })),
-          }}
-          onDismiss={() => setIsRenaming(false)}
-        />
-      )}
-    </>
+    <RecordRow
+      leading={<Badge icon={icon} accent={accent} />}
+      title={title}
+      subtitle={formatResults(calculation, format)}
+      caption={formula?.name ?? 'Formula no longer available'}
+      onPress={openCalculation}
+      onDelete={() => deleteWithUndo('calculations', id, `“${title}” deleted`)}
+      rename={{
+        heading: 'Rename calculation',
+        onSubmit: newTitle => reportWrite(store.updateCalculation(id, { title: newTitle })),
+      }}
+    />
   );
 });

@@ -14,13 +14,12 @@ import { BodyPicture } from '../../components/catalog/BodyPicture';
 import { describeBody } from '../../components/catalog/describeBody';
 import { CATEGORY_APPEARANCES } from '../../components/catalog/elementCategories';
 import { formatConstantValue } from '../../components/catalog/formatConstant';
-import { getSubtopicTitle } from '../../components/catalog/topics';
 import { Badge } from '../../components/layout/Badge';
 import { FormulaImage } from '../../components/math/FormulaImage';
 
-export interface ItemSummary {
+interface ItemSummary {
   title: string;
-  caption: string;
+  caption?: string;
   picture: ReactElement;
 }
 
@@ -33,7 +32,6 @@ const SUMMARIZERS: Record<
     return (
       formula && {
         title: formula.name,
-        caption: getSubtopicTitle(formula),
         picture: <FormulaImage formulaId={id} maxHeight={40} />,
       }
     );

@@ -2,7 +2,7 @@ import { getDataVersion, listBodies, TOPICS } from '../../api/catalog';
 import type { IconName } from '../../components/theme/Icon';
 import type { AccentName } from '../../components/theme/tokens';
 
-export interface Tool {
+interface Tool {
   route:
     | 'Formulas'
     | 'Calculator'

@@ -5,23 +5,23 @@ interface ActiveFieldObserverProps {
   /** Its identity must be stable. */
   onEditingChange: (isEditing: boolean) => void;
   /** Called when any field stops being active, also because the form unmounts. */
-  onLeaveField: () => void;
+  onDeactivateField: () => void;
 }
 
 /** Reports the enclosing FormScreen's active field to the screen that renders it. */
 export function ActiveFieldObserver({
   onEditingChange,
-  onLeaveField,
+  onDeactivateField,
 }: ActiveFieldObserverProps): null {
   const { activeFieldId } = useForm();
   const isEditing = activeFieldId !== undefined;
   useLayoutEffect(() => onEditingChange(isEditing), [isEditing, onEditingChange]);
 
-  const notifyLeave = useEffectEvent(onLeaveField);
+  const notifyDeactivation = useEffectEvent(onDeactivateField);
   useEffect(() => {
     if (activeFieldId === undefined) return undefined;
     return () => {
-      notifyLeave();
+      notifyDeactivation();
     };
   }, [activeFieldId]);
   return null;

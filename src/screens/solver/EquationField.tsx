@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import type { ParseError } from '../../api/expression';
 import type { EquationError } from '../../api/solver';
 import { IconButton } from '../../components/controls/IconButton';
 import { ExpressionField } from '../../components/inputs/ExpressionField';
@@ -15,7 +16,11 @@ interface EquationFieldProps {
   /** The field that the keyboard's enter key moves to. Without one, that key ends editing. */
   nextFieldId?: string;
   isRemovable: boolean;
-  editForm: UpdateForm;
+  updateFormAndMarkDirty: UpdateForm;
+}
+
+function isParseError(error: EquationError): error is ParseError {
+  return 'text' in error;
 }
 
 export const EquationField = memo(function EquationField({
@@ -24,19 +29,19 @@ export const EquationField = memo(function EquationField({
   error,
   nextFieldId,
   isRemovable,
-  editForm,
+  updateFormAndMarkDirty,
 }: EquationFieldProps): ReactElement {
   const { actions, activeFieldId } = useForm();
   const isErrorShown = error && !(activeFieldId === fieldId && isUnfinished(error, text));
   const errorProps =
     isErrorShown &&
-    ('text' in error ? { parseError: error } : { error: describeEquationError(error, label) });
+    (isParseError(error) ? { parseError: error } : { error: describeEquationError(error, label) });
   const removeButton = (
     <IconButton
       icon="minus-circle-outline"
       color="onSurfaceVariant"
       label={`Remove ${label.toLowerCase()}`}
-      onPress={() => editForm(form => removeRow(form, fieldId))}
+      onPress={() => updateFormAndMarkDirty(form => removeRow(form, fieldId))}
     />
   );
   return (
@@ -45,10 +50,11 @@ export const EquationField = memo(function EquationField({
       fieldId={fieldId}
       label={label}
       text={text}
-      onChangeText={typedText => editForm(form => changeRowText(form, fieldId, typedText))}
+      onChangeText={typedText =>
+        updateFormAndMarkDirty(form => changeRowText(form, fieldId, typedText))
+      }
       enterKeyHint={nextFieldId ? 'next' : 'done'}
       submitBehavior="submit"
-      blurOnSubmit={false}
       onSubmitEditing={() =>
         nextFieldId ? actions.activateField(nextFieldId) : actions.deactivateField()
       }

@@ -7,7 +7,7 @@ import { AppText } from '../../components/theme/AppText';
 import { spacing } from '../../components/theme/tokens';
 import { printPreview } from './printPreview';
 import { listEnteredTexts, type SolverForm } from './solverForm';
-import { useHeldValue } from './useHeldValue';
+import { useLatchedValue } from './useLatchedValue';
 
 const FONT_SIZE = 21;
 const PLACEHOLDERS = {
@@ -25,7 +25,7 @@ export function EquationPreview({ form, isEditing }: EquationPreviewProps): Reac
   const { decimalSeparator } = useNumberFormat();
   const current = useMemo(() => printPreview(form, decimalSeparator), [form, decimalSeparator]);
   const isStale = isEditing && current === undefined && listEnteredTexts(form).length > 0;
-  const preview = useHeldValue(current, isStale);
+  const preview = useLatchedValue(current, isStale);
 
   // The math page stays mounted without a preview, because loading it takes longer than a keystroke.
   return (

@@ -2,13 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { parseNumber } from '../../api/numbers';
 import { useForm } from '../../components/inputs/formContext';
-import {
-  NumberField,
-  NumberFieldRow,
-  type NumberFieldProps,
-} from '../../components/inputs/NumberField';
+import { NumberFieldRow, type NumberFieldProps } from '../../components/inputs/NumberField';
 import { useNumberFormat } from '../../components/providers/useNumberFormat';
-import { useTheme } from '../../components/theme/theme';
 import { spacing } from '../../components/theme/tokens';
 import { RANGE_ERROR } from './messages';
 import type { SolverForm } from './solverForm';
@@ -20,15 +15,14 @@ const LABELS = { min: 'Search from', max: 'Search to' };
 interface SearchRangeFieldsProps {
   texts: SolverForm['rangeTexts'];
   isInvalid: boolean;
-  editForm: UpdateForm;
+  updateFormAndMarkDirty: UpdateForm;
 }
 
 export function SearchRangeFields({
   texts,
   isInvalid,
-  editForm,
+  updateFormAndMarkDirty,
 }: SearchRangeFieldsProps): ReactElement {
-  const { isLargeText } = useTheme();
   const { activeFieldId } = useForm();
   const { decimalSeparator } = useNumberFormat();
   const hasBothBounds = Object.values(texts).every(
@@ -46,15 +40,14 @@ export function SearchRangeFields({
     text: texts[bound],
     error: describeError(bound),
     onChangeText: text =>
-      editForm(form => ({ ...form, rangeTexts: { ...form.rangeTexts, [bound]: text } })),
+      updateFormAndMarkDirty(form => ({
+        ...form,
+        rangeTexts: { ...form.rangeTexts, [bound]: text },
+      })),
   }));
   return (
     <View style={styles.range}>
-      {isLargeText ? (
-        fields.map(field => <NumberField key={field.fieldId} {...field} />)
-      ) : (
-        <NumberFieldRow fields={fields} />
-      )}
+      <NumberFieldRow fields={fields} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useIsCompactHeight } from '../../components/layout/useIsCompactHeight';
 import { ResultCard } from '../../components/math/ResultCard';
 import { useAnnouncement } from '../../components/providers/useAnnouncement';
@@ -7,11 +7,11 @@ import { AppText } from '../../components/theme/AppText';
 import { Icon } from '../../components/theme/Icon';
 import { createThemedStyles } from '../../components/theme/theme';
 import { radius, spacing } from '../../components/theme/tokens';
-import type { Outcome } from './evaluateForm';
+import type { Outcome } from './evaluateSolverForm';
 import type { NoticeText } from './messages';
 
 /** Leaves room for the active field above the keyboard of a small phone. */
-const MAX_COMPACT_HEIGHT = 90;
+const MAX_COMPACT_HEIGHT = 88;
 
 function Notice({ title, body, isCompact }: NoticeText & { isCompact: boolean }): ReactElement {
   const styles = useStyles();
@@ -44,24 +44,20 @@ export function SolverResult({
   outcome: Outcome;
   isPinned: boolean;
 }): ReactElement {
-  const styles = useStyles();
   const isCompact = useIsCompactHeight() && isPinned;
   if (outcome.kind === 'prompt')
     return <ResultCard label="Solution" values={[]} message={outcome.message} />;
   if (outcome.kind === 'notice')
     return <Notice isCompact={isCompact} title={outcome.title} body={outcome.body} />;
 
-  const cardProps = { label: outcome.label, values: outcome.values, note: outcome.note };
-  if (!isCompact) return <ResultCard isPinned={isPinned} {...cardProps} />;
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="always"
-      alwaysBounceVertical={false}
-      persistentScrollbar
-      style={styles.compactResult}
-    >
-      <ResultCard {...cardProps} />
-    </ScrollView>
+    <ResultCard
+      label={outcome.label}
+      values={outcome.values}
+      note={outcome.note}
+      isPinned={isPinned}
+      maxPinnedHeight={isCompact ? MAX_COMPACT_HEIGHT : undefined}
+    />
   );
 }
 
@@ -74,6 +70,5 @@ const useStyles = createThemedStyles(({ accents, isLargeText }) => ({
     backgroundColor: accents.amber.tint,
   },
   compactNotice: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  compactResult: { maxHeight: MAX_COMPACT_HEIGHT, borderRadius: radius.card },
   texts: { flexShrink: 1, gap: 2, paddingTop: 2 },
 }));

@@ -24,7 +24,7 @@ import {
   type SolverMode,
 } from './solverForm';
 import { SolverResult } from './SolverResult';
-import { useHeldValue } from './useHeldValue';
+import { useLatchedValue } from './useLatchedValue';
 import { useIsResultPinned } from './useIsResultPinned';
 import { useSolverForm } from './useSolverForm';
 
@@ -34,7 +34,7 @@ const MODE_OPTIONS: SegmentOption<SolverMode>[] = [
 ];
 
 export function SolverScreen(): ReactElement {
-  const { form, evaluation, updateForm, editForm, saveEntry } = useSolverForm();
+  const { form, evaluation, updateForm, updateFormAndMarkDirty, saveEntry } = useSolverForm();
   const [isEditing, setIsEditing] = useState(false);
   // As the key of the form, this closes the keyboard and scrolls to the top when an entry loads.
   const [loadCount, setLoadCount] = useState(0);
@@ -44,7 +44,7 @@ export function SolverScreen(): ReactElement {
   const isResultPinned = useIsResultPinned(isEditing);
   const hasFieldError = evaluation.errors.length > 0;
   // The range fields stay while an edit leaves the equation unreadable, so the layout does not jump.
-  const hasRange = useHeldValue(evaluation.range !== 'unused', isEditing && hasFieldError);
+  const hasRange = useLatchedValue(evaluation.range !== 'unused', isEditing && hasFieldError);
 
   const selectInput = useCallback(
     (input: SolverInput) => {
@@ -83,7 +83,7 @@ export function SolverScreen(): ReactElement {
         </>
       }
     >
-      <ActiveFieldObserver onEditingChange={setIsEditing} onLeaveField={saveEntry} />
+      <ActiveFieldObserver onEditingChange={setIsEditing} onDeactivateField={saveEntry} />
       <View style={styles.form}>
         <SegmentedControl
           label="Mode"
@@ -99,7 +99,7 @@ export function SolverScreen(): ReactElement {
             error={evaluation.errors[index]}
             nextFieldId={rows[index + 1]?.fieldId}
             isRemovable={rows.length > MIN_SYSTEM_SIZE}
-            editForm={editForm}
+            updateFormAndMarkDirty={updateFormAndMarkDirty}
           />
         ))}
         {isSystem && rows.length < MAX_SYSTEM_SIZE && (
@@ -116,7 +116,7 @@ export function SolverScreen(): ReactElement {
           <SearchRangeFields
             texts={form.rangeTexts}
             isInvalid={evaluation.range === 'invalid'}
-            editForm={editForm}
+            updateFormAndMarkDirty={updateFormAndMarkDirty}
           />
         )}
         {!isResultPinned && !isEmpty && !hasFieldError && result}

@@ -59,7 +59,7 @@ export function describeSingularSystem(reason: keyof typeof SINGULAR_SYSTEM_CAUS
   return { title: 'This system has no unique solution', body: SINGULAR_SYSTEM_CAUSES[reason] };
 }
 
-function listUnknowns(unknowns: readonly string[]): string {
+function formatUnknowns(unknowns: readonly string[]): string {
   return unknowns.map(printSymbolText).join(', ');
 }
 
@@ -71,7 +71,7 @@ export function describeEquationError(
     case 'no-unknown':
       return 'Include an unknown, such as x. Both e and π are constants';
     case 'too-many-unknowns':
-      return `This has ${error.unknowns.length} unknowns (${listUnknowns(error.unknowns)}). Keep one, or switch to System`;
+      return `This has ${error.unknowns.length} unknowns (${formatUnknowns(error.unknowns)}). Keep one, or switch to System`;
     case 'not-linear':
       return `${label} isn’t linear. An unknown can only be multiplied or divided by a number`;
     case 'undefined':
@@ -90,7 +90,7 @@ export function describeSystemError(error: Extract<SystemResult, { status: 'inva
     case 'invalid-equation':
       return `Check equation ${error.errors.findIndex(Boolean) + 1}`;
     case 'too-many-unknowns':
-      return `Use up to ${MAX_SYSTEM_SIZE} unknowns. This has ${error.unknowns.length}: ${listUnknowns(error.unknowns)}`;
+      return `Use up to ${MAX_SYSTEM_SIZE} unknowns. This has ${error.unknowns.length}: ${formatUnknowns(error.unknowns)}`;
     case 'too-many-equations':
       return `Use up to ${MAX_SYSTEM_SIZE} equations`;
     case 'no-unknown':

@@ -1,7 +1,7 @@
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useHasOverlay } from '../../components/providers/OverlayProvider';
 import { useTheme } from '../../components/theme/theme';
-import { useHeldValue } from './useHeldValue';
+import { useLatchedValue } from './useLatchedValue';
 
 /** In a shorter frame, the keyboard leaves room for the active field only. */
 const MIN_FRAME_HEIGHT = 540;
@@ -12,5 +12,5 @@ export function useIsResultPinned(isEditing: boolean): boolean {
   const { height } = useSafeAreaFrame();
   // Opening the full values hides the keyboard. Moving the result then would unmount that sheet.
   const hasOverlay = useHasOverlay();
-  return useHeldValue(isEditing && !isLargeText && height >= MIN_FRAME_HEIGHT, hasOverlay);
+  return useLatchedValue(isEditing && !isLargeText && height >= MIN_FRAME_HEIGHT, hasOverlay);
 }

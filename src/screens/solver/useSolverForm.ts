@@ -2,7 +2,7 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { useStore } from '../../components/providers/StoreProvider';
 import { useNumberFormat } from '../../components/providers/useNumberFormat';
 import { useWriteActions } from '../../components/providers/useWriteActions';
-import { evaluateForm, type Evaluation } from './evaluateForm';
+import { evaluateSolverForm, type Evaluation } from './evaluateSolverForm';
 import { EMPTY_FORM, listEnteredTexts, type SolverForm } from './solverForm';
 
 export type UpdateForm = (update: (form: SolverForm) => SolverForm) => void;
@@ -10,10 +10,10 @@ export type UpdateForm = (update: (form: SolverForm) => SolverForm) => void;
 interface SolverFormState {
   form: SolverForm;
   evaluation: Evaluation;
-  /** Its identity is stable, as is that of `editForm`. */
+  /** Its identity is stable, as is that of `updateFormAndMarkDirty`. */
   updateForm: UpdateForm;
   /** `updateForm` for a change that `saveEntry` should store. */
-  editForm: UpdateForm;
+  updateFormAndMarkDirty: UpdateForm;
   /** Stores the equations if they were edited since the last save and have an answer. */
   saveEntry: () => Promise<void>;
 }
@@ -24,9 +24,9 @@ export function useSolverForm(): SolverFormState {
   const { reportWrite } = useWriteActions();
   const [form, updateForm] = useState(EMPTY_FORM);
   const hasUnsavedEditRef = useRef(false);
-  const evaluation = useMemo(() => evaluateForm(form, format), [form, format]);
+  const evaluation = useMemo(() => evaluateSolverForm(form, format), [form, format]);
 
-  const editForm = useCallback<UpdateForm>(update => {
+  const updateFormAndMarkDirty = useCallback<UpdateForm>(update => {
     hasUnsavedEditRef.current = true;
     updateForm(update);
   }, []);
@@ -46,5 +46,5 @@ export function useSolverForm(): SolverFormState {
     if (!isSaved) hasUnsavedEditRef.current = true;
   }
 
-  return { form, evaluation, updateForm, editForm, saveEntry };
+  return { form, evaluation, updateForm, updateFormAndMarkDirty, saveEntry };
 }

@@ -8,7 +8,7 @@ import { SectionHeader } from '../../components/layout/SectionHeader';
 import { MathView } from '../../components/math/MathView';
 import type { NumberFormat } from '../../api/numbers';
 import { useNumberFormat } from '../../components/providers/useNumberFormat';
-import type { Evaluation } from './evaluateForm';
+import type { Evaluation } from './evaluateCalculatorForm';
 import { getInlineMeaning } from './inlineMeaning';
 import { describeViolation } from './messages';
 
@@ -40,7 +40,7 @@ function getHeading(
   }
 }
 
-export function Working({
+export function SolutionSteps({
   formula,
   evaluation,
 }: {

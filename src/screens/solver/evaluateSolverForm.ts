@@ -72,7 +72,11 @@ function createEquationOutcome(
   };
 }
 
-function presentEquation(result: EquationResult, text: string, format: NumberFormat): Evaluation {
+function createEquationEvaluation(
+  result: EquationResult,
+  text: string,
+  format: NumberFormat,
+): Evaluation {
   if (result.status !== 'invalid') {
     const range = result.searchRange ? 'valid' : 'unused';
     return { outcome: createEquationOutcome(result, format), errors: [], range };
@@ -105,7 +109,7 @@ function createSystemOutcome(
   };
 }
 
-function presentSystem(
+function createSystemEvaluation(
   result: SystemResult,
   texts: readonly string[],
   format: NumberFormat,
@@ -128,17 +132,17 @@ function presentSystem(
 }
 
 /** Solves the equations of the current mode, and returns what the screen shows for them. */
-export function evaluateForm(form: SolverForm, format: NumberFormat): Evaluation {
+export function evaluateSolverForm(form: SolverForm, format: NumberFormat): Evaluation {
   const { decimalSeparator = format.decimalSeparator } = form.drafts[form.mode];
   const texts = getRows(form).map(row => row.text);
   if (form.mode === 'system') {
-    return presentSystem(solveSystem(texts, { decimalSeparator }), texts, format);
+    return createSystemEvaluation(solveSystem(texts, { decimalSeparator }), texts, format);
   }
   const searchRange = {
     min: parseBound(form.rangeTexts.min, format.decimalSeparator),
     max: parseBound(form.rangeTexts.max, format.decimalSeparator),
   };
-  return presentEquation(
+  return createEquationEvaluation(
     solveEquation(texts[0], { searchRange, decimalSeparator }),
     texts[0],
     format,

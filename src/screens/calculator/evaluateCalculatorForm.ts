@@ -13,7 +13,7 @@ export interface Evaluation {
   blockingVariable?: FormulaVariable;
 }
 
-export function evaluateForm(form: CalculatorForm): Evaluation {
+export function evaluateCalculatorForm(form: CalculatorForm): Evaluation {
   const { formula, solveFor, fields, decimalSeparator } = form;
   const request: FormulaRequest = { solveFor, inputs: {}, resultUnitId: fields[solveFor].unitId };
   const variables = listInputVariables(form);

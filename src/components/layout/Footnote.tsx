@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/theme/AppText';
-import { spacing } from '../../components/theme/tokens';
+import { AppText } from '../theme/AppText';
+import { spacing } from '../theme/tokens';
 
 export function Footnote({ text }: { text: string }): ReactElement {
   return (
