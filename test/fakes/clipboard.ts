@@ -1,6 +1,6 @@
 import type { Clipboard } from '../../src/api/device';
 
-export interface FakeClipboard extends Clipboard {
+interface FakeClipboard extends Clipboard {
   /** Oldest first. */
   copiedTexts: string[];
 }

@@ -1,6 +1,6 @@
 import type { LinkOpener } from '../../src/api/device';
 
-export interface FakeLinkOpener extends LinkOpener {
+interface FakeLinkOpener extends LinkOpener {
   openedUrls: string[];
   /** The status that `openUrl` resolves to. A URL is recorded only while it is `opened`. */
   status: Awaited<ReturnType<LinkOpener['openUrl']>>['status'];

@@ -69,6 +69,10 @@ export async function longPressButton(name) {
   await dispatchEvent(getButton(name), 'longPress');
 }
 
+export async function runAccessibilityAction(element, actionName) {
+  await dispatchEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
 export async function selectRadio(name) {
   await dispatchEvent(screen.getByRole('radio', { name }), 'press');
 }
@@ -99,8 +103,16 @@ export async function fillFields(textsByLabel) {
 
 export async function typeQuery(query) {
   await dispatchEvent(screen.getByRole('searchbox'), 'changeText', query);
-  // The search index builds in chunks, one per timer.
+  // Runs the timer that builds the search index.
   await advanceTime(1000);
+}
+
+/** Launches the app, searches Home for `query` and presses the first result. */
+export async function openFirstResult(query) {
+  await renderApp();
+  await typeQuery(query);
+  const [firstResult] = screen.getAllByRole('button', { name: /^(?!Clear text)\w/ });
+  await dispatchEvent(firstResult, 'press');
 }
 
 export async function swipeRow(title, translationX = -200) {
@@ -117,4 +129,9 @@ export async function swipeRow(title, translationX = -200) {
 /** Returns the WebView of the top screen. */
 export function getWebView() {
   return screen.getAllByTestId('webview', { includeHiddenElements: true }).at(-1);
+}
+
+/** Returns the last message that the app posted to the page of the top screen. */
+export function getLastPageMessage() {
+  return getWebView().props.postedMessages.at(-1);
 }

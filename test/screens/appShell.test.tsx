@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated } from 'react-native';
 import { createFakeRepository } from '../fakes/repository';
+import { createCalculationDraft } from '../fixtures/records';
 import {
   createSeededRepository,
   openTab,
@@ -9,7 +10,6 @@ import {
   renderApp,
   swipeRow,
 } from './appDriver';
-import { createCalculationDraft } from './calculatorDriver';
 
 test('a render error offers a way back to Home', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});

@@ -7,6 +7,7 @@ import {
   focusField,
   getButton,
   getField,
+  getLastPageMessage,
   getWebView,
   longPressButton,
   openTool,
@@ -135,7 +136,7 @@ test('a long press on the result offers the full value to copy', async () => {
 describe('the working', () => {
   test('is typeset in the math page', async () => {
     await openAccelerationForm({ 'Net force': '10', Mass: '2' });
-    expect(getWebView().props.postedMessages.at(-1).blocks[0]).toEqual({
+    expect(getLastPageMessage().blocks[0]).toEqual({
       heading: { text: 'Rearrange for', latex: 'a' },
       latexLines: ['a = \\frac{F}{m}'],
     });
@@ -151,7 +152,7 @@ describe('the working', () => {
     'is sent to a new page after %s',
     async eventName => {
       await openAccelerationForm({ 'Net force': '10', Mass: '2' });
-      const lastMessage = getWebView().props.postedMessages.at(-1);
+      const lastMessage = getLastPageMessage();
       await dispatchEvent(getWebView(), eventName);
       expect(getWebView().props.postedMessages).toEqual([lastMessage]);
     },

@@ -14,16 +14,3 @@ export async function chooseFormula(name) {
   await typeQuery(name);
   await pressButton(new RegExp(`^${name}:`));
 }
-
-export function createCalculationDraft(overrides = {}) {
-  return {
-    title: 'Trolley',
-    formulaId: 'newtons-second-law',
-    solveFor: 'a',
-    inputs: { F: { value: 10, unitId: 'N' }, m: { value: 2000, unitId: 'g' } },
-    result: 500,
-    results: [500],
-    resultUnitId: 'cm/s2',
-    ...overrides,
-  };
-}

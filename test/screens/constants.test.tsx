@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
-  dispatchEvent,
+  advanceTime,
   getButton,
   longPressButton,
   openTool,
   pressButton,
   renderApp,
+  runAccessibilityAction,
   typeQuery,
 } from './appDriver';
 
@@ -31,11 +33,16 @@ test.each([
 test.each([
   ['.', '6.62607015e-34'],
   [',', '6,62607015e-34'],
-])('with the separator "%s", a press copies %s and shows a toast', async (separator, expected) => {
+])('with the separator "%s", a press copies %s', async (separator, expected) => {
   const clipboard = await openConstants({ getDecimalSeparator: () => separator });
   await pressButton(/^Planck constant,/);
   expect(clipboard.copiedTexts).toEqual([expected]);
-  expect(screen.getByText(`Copied ${expected}`)).toBeOnTheScreen();
+});
+
+test('a press shows the copied value in a toast', async () => {
+  await openConstants();
+  await pressButton(/^Planck constant,/);
+  expect(screen.getByText('Copied 6.62607015e-34')).toBeOnTheScreen();
 });
 
 test.each([
@@ -51,10 +58,18 @@ test.each([
 
 test('the copy formats are also accessibility actions', async () => {
   const clipboard = await openConstants();
-  await dispatchEvent(getButton(/^Speed of light/), 'accessibilityAction', {
-    nativeEvent: { actionName: 'Copy as LaTeX' },
-  });
+  await runAccessibilityAction(getButton(/^Speed of light/), 'Copy as LaTeX');
   expect(clipboard.copiedTexts).toEqual(['c = 299792458\\ \\mathrm{m/s}']);
+});
+
+test('search announces the number of matches', async () => {
+  await openConstants();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await typeQuery('planck');
+  await advanceTime(1000);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringMatching(/^Matches: \d+$/),
+  );
 });
 
 test('search finds a constant by its symbol', async () => {

@@ -1,12 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { dispatchEvent, pressButton, renderApp, typeQuery } from './appDriver';
-
-async function openFirstResult(query) {
-  await renderApp();
-  await typeQuery(query);
-  const [firstResult] = screen.getAllByRole('button', { name: /^(?!Clear text)\w/ });
-  await dispatchEvent(firstResult, 'press');
-}
+import { openFirstResult, pressButton, typeQuery } from './appDriver';
 
 describe.each([
   ['Fe', 'Iron', /^Iron, Fe, number 26/],

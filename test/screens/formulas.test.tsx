@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import {
   getButton,
-  getWebView,
+  getLastPageMessage,
   openTool,
   pressButton,
   queryButton,
@@ -42,7 +42,7 @@ describe('the detail screen', () => {
   });
 
   test('typesets the formula', () => {
-    expect(getWebView().props.postedMessages.at(-1).blocks[0].latexLines[0]).toMatch(/^F = .*r\^2/);
+    expect(getLastPageMessage().blocks[0].latexLines[0]).toMatch(/^F = .*r\^2/);
   });
 
   test('lists each variable with its meaning and SI unit', () => {

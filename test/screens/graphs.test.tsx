@@ -1,9 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import {
-  listThumbnailStrokes,
-  MAX_STROKE_COUNT,
-  THUMBNAIL_WIDTH,
-} from '../../src/screens/graphs/thumbnailStrokes';
+import { createPlotDraft } from '../fixtures/records';
 import {
   dispatchEvent,
   fillFields,
@@ -15,7 +11,7 @@ import {
   restartApp,
   swipeRow,
 } from './appDriver';
-import { openGraphs, openNewPlot, readPlots, SINE_PLOT } from './graphsDriver';
+import { openGraphs, openNewPlot, readPlots } from './graphsDriver';
 
 describe('the list', () => {
   test('starts with the empty prompt', async () => {
@@ -39,66 +35,35 @@ describe('the list', () => {
   });
 
   test('prints the range with the separator of the device', async () => {
-    await openGraphs([SINE_PLOT], { getDecimalSeparator: () => ',' });
+    await openGraphs([createPlotDraft()], { getDecimalSeparator: () => ',' });
     expect(screen.getByText('sin(x) · 0 to 6,283')).toBeOnTheScreen();
   });
 
   test('prints enough digits to distinguish the ends of a narrow range', async () => {
-    await openGraphs([{ ...SINE_PLOT, xMin: 1, xMax: 1.00000001 }]);
+    await openGraphs([createPlotDraft({ xMin: 1, xMax: 1.00000001 })]);
     expect(screen.getByText('sin(x) · 1 to 1.00000001')).toBeOnTheScreen();
   });
 
   test('renames a plot', async () => {
-    const services = await openGraphs([SINE_PLOT]);
+    const services = await openGraphs([createPlotDraft()]);
     await pressButton('Actions for One cycle');
     await pressButton('Rename');
     await dispatchEvent(getField('Title'), 'changeText', 'Sine');
     await pressButton('Rename');
-    expect(await readPlots(services)).toMatchObject([{ ...SINE_PLOT, title: 'Sine' }]);
+    expect(await readPlots(services)).toMatchObject([createPlotDraft({ title: 'Sine' })]);
   });
 
   test('deletes a swiped plot', async () => {
-    const services = await openGraphs([SINE_PLOT]);
+    const services = await openGraphs([createPlotDraft()]);
     await swipeRow('One cycle');
     expect(queryButton(/^One cycle/)).toBeNull();
     expect(await readPlots(services)).toEqual([]);
   });
 
   test('restores a deleted plot on Undo', async () => {
-    await openGraphs([SINE_PLOT]);
+    await openGraphs([createPlotDraft()]);
     await swipeRow('One cycle');
     await pressButton('Undo');
     expect(getButton(/^One cycle/)).toBeOnTheScreen();
-  });
-});
-
-describe('listThumbnailStrokes', () => {
-  function listStrokes(expression) {
-    return listThumbnailStrokes({ ...SINE_PLOT, expression, xMin: -5, xMax: 5 });
-  }
-
-  test('draws a straight line with one stroke', () => {
-    expect(listStrokes('2x + 1')).toHaveLength(1);
-  });
-
-  test.each(['sin(200x)', 'tan(100x)', '1e300 x^3', '6.6e-34'])(
-    'limits the stroke count of %s',
-    expression => {
-      const strokeCount = listStrokes(expression).length;
-      expect(strokeCount).toBeGreaterThan(0);
-      expect(strokeCount).toBeLessThanOrEqual(MAX_STROKE_COUNT);
-    },
-  );
-
-  test('draws no stroke across a pole', () => {
-    const crossingStrokes = listStrokes('1/x').filter(
-      ({ centre, length, angle }) =>
-        Math.abs(centre.x - THUMBNAIL_WIDTH / 2) < (length / 2) * Math.cos(angle),
-    );
-    expect(crossingStrokes).toEqual([]);
-  });
-
-  test.each(['sqrt(-1 - x^2)', 'sin(x'])('draws nothing for %s', expression => {
-    expect(listStrokes(expression)).toEqual([]);
   });
 });

@@ -1,22 +1,12 @@
+import { createPlotDraft } from '../fixtures/records';
 import {
   createSeededRepository,
   fillFields,
-  getWebView,
   openTool,
   pressButton,
   readUserData,
   renderApp,
 } from './appDriver';
-
-export const SINE_PLOT = {
-  title: 'One cycle',
-  expression: 'sin(x)',
-  decimalSeparator: '.',
-  xMin: 0,
-  xMax: 6.283,
-  samples: 400,
-  colour: 'blue',
-};
 
 export async function openGraphs(plots, serviceOverrides = {}, settings = {}) {
   const repository = await createSeededRepository(store =>
@@ -34,9 +24,9 @@ export async function openNewPlot(textsByLabel, serviceOverrides = {}) {
   return services;
 }
 
-/** Stores SINE_PLOT with `plotOverrides` and opens it in the editor. */
+/** Stores `createPlotDraft(plotOverrides)` and opens it in the editor. */
 export async function openStoredPlot(plotOverrides = {}, serviceOverrides = {}, settings = {}) {
-  const plot = { ...SINE_PLOT, ...plotOverrides };
+  const plot = createPlotDraft(plotOverrides);
   const services = await openGraphs([plot], serviceOverrides, settings);
   await pressButton(`Actions for ${plot.title}`);
   await pressButton('Edit');
@@ -45,9 +35,4 @@ export async function openStoredPlot(plotOverrides = {}, serviceOverrides = {}, 
 
 export async function readPlots({ repository }) {
   return (await readUserData(repository)).plots;
-}
-
-/** Returns the last message that the app posted to the chart page. */
-export function getChartData() {
-  return getWebView().props.postedMessages.at(-1);
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createCalculationDraft } from '../fixtures/records';
 import {
   advanceTime,
   createSeededRepository,
@@ -13,14 +14,17 @@ import {
   readUserData,
   renderApp,
   restartApp,
+  runAccessibilityAction,
   selectRadio,
   swipeRow,
 } from './appDriver';
-import { createCalculationDraft, openAccelerationForm } from './calculatorDriver';
+import { openAccelerationForm } from './calculatorDriver';
 
-async function openHistory(...drafts) {
+async function openHistory(...draftOverrides) {
   const repository = await createSeededRepository(store =>
-    Promise.all(drafts.map(draft => store.addCalculation(createCalculationDraft(draft)))),
+    Promise.all(
+      draftOverrides.map(overrides => store.addCalculation(createCalculationDraft(overrides))),
+    ),
   );
   await renderApp({ repository });
   await openTab('History');
@@ -170,22 +174,33 @@ describe('deleting', () => {
 
   test('the accessibility action deletes the row', async () => {
     await openHistory({});
-    await dispatchEvent(getButton(/^Trolley/), 'accessibilityAction', {
-      nativeEvent: { actionName: 'Delete' },
-    });
+    await runAccessibilityAction(getButton(/^Trolley/), 'Delete');
     expect(listRowTitles()).toEqual([]);
   });
 
-  test('each deletion can be undone for its own 5 seconds', async () => {
+  test('two deletions show two Undo buttons', async () => {
+    await openHistory({ title: 'B' }, { title: 'A' });
+    await swipeRow('A');
+    await swipeRow('B');
+    expect(screen.getAllByText('Undo')).toHaveLength(2);
+  });
+
+  test('an Undo toast expires after 5 seconds', async () => {
+    await openHistory({});
+    await swipeRow('Trolley');
+    await advanceTime(4900);
+    expect(getButton('Undo')).toBeOnTheScreen();
+    await advanceTime(200);
+    expect(queryButton('Undo')).toBeNull();
+  });
+
+  test('each Undo toast has its own timeout', async () => {
     await openHistory({ title: 'B' }, { title: 'A' });
     await swipeRow('A');
     await advanceTime(4900);
     await swipeRow('B');
-    expect(screen.getAllByText('Undo')).toHaveLength(2);
     await advanceTime(4900);
     expect(screen.getAllByText('Undo')).toHaveLength(1);
-    await advanceTime(200);
-    expect(queryButton('Undo')).toBeNull();
   });
 
   test('a failed deletion restores the row', async () => {

@@ -7,6 +7,7 @@ import {
   openTool,
   pressButton,
   renderApp,
+  runAccessibilityAction,
   selectRadio,
   typeQuery,
 } from './appDriver';
@@ -73,8 +74,7 @@ describe('the table', () => {
 
   test('scrolls through an accessibility action of the overview', async () => {
     await openPeriodicTable();
-    const actionEvent = { nativeEvent: { actionName: 'Show the p-block' } };
-    await dispatchEvent(screen.getByLabelText(/^Overview/), 'accessibilityAction', actionEvent);
+    await runAccessibilityAction(screen.getByLabelText(/^Overview/), 'Show the p-block');
     const [{ x }] = ScrollView.prototype.scrollTo.mock.calls.findLast(([offset]) => 'x' in offset);
     expect(screen.getByLabelText(/^Oxygen,/)).toHaveStyle({ left: x });
   });

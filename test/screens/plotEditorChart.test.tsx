@@ -5,11 +5,13 @@ import {
   dispatchEvent,
   fillFields,
   getButton,
+  getLastPageMessage,
   getWebView,
   pressButton,
+  runAccessibilityAction,
   selectRadio,
 } from './appDriver';
-import { getChartData, openNewPlot, openStoredPlot } from './graphsDriver';
+import { openNewPlot, openStoredPlot } from './graphsDriver';
 
 const ZOOMED_VIEWPORT = { x: { min: 1, max: 2 }, y: { min: 0, max: 1 } };
 
@@ -26,14 +28,14 @@ function getChart() {
 }
 
 async function runChartAction(actionName) {
-  await dispatchEvent(getChart(), 'accessibilityAction', { nativeEvent: { actionName } });
+  await runAccessibilityAction(getChart(), actionName);
 }
 
 describe('the viewport', () => {
   test('is resampled and acknowledged when the page reports it', async () => {
     await openStoredPlot();
     await reportZoomedViewport();
-    const { segments, acknowledgedReportId } = getChartData();
+    const { segments, acknowledgedReportId } = getLastPageMessage();
     expect(acknowledgedReportId).toBe(1);
     expect([segments[0].length, segments[0][0].x, segments[0].at(-1).x]).toEqual([400, 1, 2]);
   });
@@ -44,14 +46,14 @@ describe('the viewport', () => {
   ])('after "%s" spans %d instead of 8', async (buttonName, expectedSpan) => {
     await openStoredPlot({ xMax: 8 });
     await pressButton(buttonName);
-    const { min, max } = getChartData().viewport.x;
+    const { min, max } = getLastPageMessage().viewport.x;
     expect(max - min).toBeCloseTo(expectedSpan);
   });
 
   test('keeps the curve in view when zooming in', async () => {
     await openNewPlot({ 'Expression in x': 'x^2' });
     for (let count = 0; count < 6; count++) await pressButton('Zoom in');
-    const { segments, viewport } = getChartData();
+    const { segments, viewport } = getLastPageMessage();
     expect(segments[0].some(({ y }) => y > viewport.y.min && y < viewport.y.max)).toBe(true);
   });
 
@@ -65,20 +67,20 @@ describe('the viewport', () => {
     await openStoredPlot();
     await reportZoomedViewport();
     await pressButton('Reset view');
-    expect(getChartData().viewport.x).toEqual({ min: 0, max: 6.283 });
+    expect(getLastPageMessage().viewport.x).toEqual({ min: 0, max: 6.283 });
   });
 
   test('survives a change of colour', async () => {
     await openStoredPlot();
     await reportZoomedViewport();
     await selectRadio('Pink');
-    expect(getChartData().viewport).toEqual(ZOOMED_VIEWPORT);
+    expect(getLastPageMessage().viewport).toEqual(ZOOMED_VIEWPORT);
   });
 
   test('moves through an accessibility action', async () => {
     await openStoredPlot({ xMax: 8 });
     await runChartAction('Move right');
-    expect(getChartData().viewport.x).toEqual({ min: 4, max: 12 });
+    expect(getLastPageMessage().viewport.x).toEqual({ min: 4, max: 12 });
   });
 });
 
@@ -90,13 +92,13 @@ describe('tracing', () => {
   ])('with %d figures and separator "%s" reads %s', async (sigFigs, separator, expectedLabel) => {
     await openStoredPlot({ xMax: 10 }, { getDecimalSeparator: () => separator }, { sigFigs });
     await postPageEvent({ type: 'tapped', x: 2.6137 });
-    expect(getChartData().marker.label).toBe(expectedLabel);
+    expect(getLastPageMessage().marker.label).toBe(expectedLabel);
   });
 
   test('says where the curve has no value', async () => {
     await openNewPlot({ 'Expression in x': '1/x' });
     await postPageEvent({ type: 'tapped', x: 0.01 });
-    expect(getChartData().marker).toEqual({ x: 0, y: null, label: 'No real value at x = 0' });
+    expect(getLastPageMessage().marker).toEqual({ x: 0, y: null, label: 'No real value at x = 0' });
   });
 
   test('announces a point through an accessibility action', async () => {
@@ -120,7 +122,7 @@ describe('states', () => {
   test('draws an example from the empty chart', async () => {
     await openNewPlot({});
     await pressButton('Try an example');
-    expect(getChartData().segments).toHaveLength(1);
+    expect(getLastPageMessage().segments).toHaveLength(1);
   });
 
   test('says when no point is real', async () => {
@@ -131,10 +133,10 @@ describe('states', () => {
   test('keeps the page and the last curve while the expression is invalid', async () => {
     await openNewPlot({ 'Expression in x': 'x' });
     const [firstMessage] = getWebView().props.postedMessages;
-    const { segments } = getChartData();
+    const { segments } = getLastPageMessage();
     await fillFields({ 'Expression in x': 'x +' });
     expect(getWebView().props.postedMessages[0]).toBe(firstMessage);
-    expect(getChartData().segments).toEqual(segments);
+    expect(getLastPageMessage().segments).toEqual(segments);
   });
 
   test('describes the curve in text if the page fails to load', async () => {
@@ -148,7 +150,7 @@ describe('states', () => {
     await openStoredPlot();
     await dispatchEvent(getWebView(), 'error');
     await pressButton('Try again');
-    expect(getChartData().segments).toHaveLength(1);
+    expect(getLastPageMessage().segments).toHaveLength(1);
   });
 
   test.each(['contentProcessDidTerminate', 'renderProcessGone'])(

@@ -6,7 +6,7 @@ import {
   dispatchEvent,
   fillFields,
   getButton,
-  getWebView,
+  getLastPageMessage,
   openTab,
   openTool,
   pressButton,
@@ -35,7 +35,7 @@ describe('appearance', () => {
     await selectRadio('Dark');
     await openTab('Home');
     await openTool('Calculator');
-    expect(getWebView().props.postedMessages.at(-1).colors.text).toBe(DARK_COLORS.onSurface);
+    expect(getLastPageMessage().colors.text).toBe(DARK_COLORS.onSurface);
   });
 
   test('persists after a restart', async () => {

@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { getDataVersion, listBodies } from '../../src/api/catalog';
 import { buildOverviewSections } from '../../src/screens/bodies/bodyHierarchy';
 import { MOON_COUNT_DATE } from '../../src/screens/bodies/bodyProperties';
-import { dispatchEvent, getButton, openTool, pressButton, renderApp, typeQuery } from './appDriver';
+import {
+  getButton,
+  openFirstResult,
+  openTool,
+  pressButton,
+  renderApp,
+  typeQuery,
+} from './appDriver';
 
 function listOverviewIds() {
   return buildOverviewSections().flatMap(section => section.items.map(body => body.id));
@@ -46,20 +53,13 @@ describe('the Solar System list', () => {
 });
 
 describe('searching Home for "Titan"', () => {
-  async function openFirstResult() {
-    await renderApp();
-    await typeQuery('Titan');
-    const [firstResult] = screen.getAllByRole('button', { name: /[,:] / });
-    await dispatchEvent(firstResult, 'press');
-  }
-
   test('opens the moon from the first result', async () => {
-    await openFirstResult();
+    await openFirstResult('Titan');
     expect(screen.getByRole('heading', { name: 'Titan' })).toBeOnTheScreen();
   });
 
   test('adds the opened moon to Recent', async () => {
-    await openFirstResult();
+    await openFirstResult('Titan');
     await pressButton('Back');
     await typeQuery('');
     expect(getButton('Titan, recent')).toBeOnTheScreen();

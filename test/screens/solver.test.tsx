@@ -5,7 +5,7 @@ import {
   fillFields,
   getButton,
   getField,
-  getWebView,
+  getLastPageMessage,
   longPressButton,
   openTool,
   pressButton,
@@ -67,7 +67,7 @@ describe('algebraic mode', () => {
   test('keeps the last preview while the equation is unfinished', async () => {
     await enterEquation('x^2 = 4');
     await fillFields({ Equation: 'x^2 = 4 +' });
-    expect(getWebView().props.postedMessages.at(-1).blocks).toEqual([{ latexLines: ['x^2 = 4'] }]);
+    expect(getLastPageMessage().blocks).toEqual([{ latexLines: ['x^2 = 4'] }]);
   });
 
   test('copies the full value of a root', async () => {

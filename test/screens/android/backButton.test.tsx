@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
-import { getButton, pressButton, queryButton } from '../appDriver';
+import { getButton, pressButton, queryButton, selectRadio } from '../appDriver';
 import { openAccelerationForm } from '../calculatorDriver';
+import { openNewPlot } from '../graphsDriver';
 
 async function pressHardwareBack() {
   await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
@@ -26,4 +27,11 @@ test('leaves the screen when nothing is open', async () => {
   await openAccelerationForm({});
   await pressHardwareBack();
   expect(screen.getByRole('heading', { name: 'Tools' })).toBeOnTheScreen();
+});
+
+test('asks before discarding the changes to a plot', async () => {
+  await openNewPlot({});
+  await selectRadio('Teal');
+  await pressHardwareBack();
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });

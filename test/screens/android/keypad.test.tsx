@@ -2,6 +2,16 @@ import { Keyboard } from 'react-native';
 import { dispatchEvent, fillFields, focusField, getField, openTool, pressButton, renderApp } from '../appDriver';
 import { openAccelerationForm } from '../calculatorDriver';
 
+beforeEach(() => {
+  jest.spyOn(Keyboard, 'isVisible');
+  jest.spyOn(Keyboard, 'dismiss');
+});
+
+afterEach(() => {
+  Keyboard.isVisible.mockRestore();
+  Keyboard.dismiss.mockRestore();
+});
+
 test('a late selection event does not reorder the digits', async () => {
   await openAccelerationForm({ Mass: '' });
   await pressButton('1');
@@ -15,8 +25,8 @@ test('moving from an expression to a number field dismisses the system keyboard'
   await renderApp();
   await openTool('Solver');
   await fillFields({ Equation: 'sin(x) = 1' });
-  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
-  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  Keyboard.isVisible.mockReturnValue(true);
+  Keyboard.dismiss.mockClear();
   await focusField('Search from');
-  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  expect(Keyboard.dismiss).toHaveBeenCalledTimes(1);
 });
