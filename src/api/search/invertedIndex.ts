@@ -17,21 +17,27 @@ export interface InvertedIndex {
   listPostings(term: string): readonly Posting[];
   /** Ignores bigrams, as does `listSimilarTerms`. */
   listPrefixPostings(prefix: string): readonly Posting[];
-  /** `maxDistance` is a Levenshtein distance. */
+  /** The terms within Levenshtein `maxDistance` that start with the first or second letter of `term`. */
   listSimilarTerms(term: string, maxDistance: number): string[];
 }
 
 export function createInvertedIndex(): InvertedIndex {
   const postingsByTerm = new Map<string, Posting[]>();
-  // Shares its lists with `postingsByTerm`, which is much faster for a whole term.
-  const radixTree = new SearchableMap<Posting[]>();
+  // The trees share their lists with `postingsByTerm`, which is much faster for a whole term.
+  const radixTreesByInitial = new Map<string, SearchableMap<Posting[]>>();
+
+  function getRadixTree(initial: string): SearchableMap<Posting[]> {
+    return radixTreesByInitial.get(initial) ?? new SearchableMap();
+  }
 
   function addTerm(documentId: number, field: number, term: string): void {
     let postings = postingsByTerm.get(term);
     if (!postings) {
       postings = [];
       postingsByTerm.set(term, postings);
-      if (field !== FIELDS.bigrams) radixTree.set(term, postings);
+      if (field !== FIELDS.bigrams) {
+        radixTreesByInitial.set(term[0], getRadixTree(term[0]).set(term, postings));
+      }
     }
     const lastPosting = postings.length > 0 ? postings[postings.length - 1] : undefined;
     if (lastPosting?.documentId === documentId) lastPosting.fieldMask |= field;
@@ -41,9 +47,12 @@ export function createInvertedIndex(): InvertedIndex {
   return {
     addTerms: (documentId, field, terms) => terms.forEach(term => addTerm(documentId, field, term)),
     listPostings: term => postingsByTerm.get(term) ?? [],
-    listPrefixPostings: prefix => Array.from(radixTree.atPrefix(prefix).values()).flat(),
+    listPrefixPostings: prefix =>
+      Array.from(getRadixTree(prefix[0]).atPrefix(prefix).values()).flat(),
     listSimilarTerms: (term, maxDistance) =>
-      Array.from(radixTree.fuzzyGet(term, maxDistance).keys()),
+      Array.from(new Set(term.slice(0, 2))).flatMap(initial =>
+        Array.from(getRadixTree(initial).fuzzyGet(term, maxDistance).keys()),
+      ),
   };
 }
 

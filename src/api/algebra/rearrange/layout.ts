@@ -97,8 +97,12 @@ function joinSummands([first, ...rest]: readonly SignedExpression[]): Expression
 }
 
 function layOutSum(terms: readonly Term[], context: LayoutContext): Expression {
+  const cachedSum = context.sumLayouts.get(terms);
+  if (cachedSum) return cachedSum;
   const summands = terms.map(term => createSummand(term, context));
-  return joinSummands(sortSummands(groupSummands(summands, context), context));
+  const sum = joinSummands(sortSummands(groupSummands(summands, context), context));
+  context.sumLayouts.set(terms, sum);
+  return sum;
 }
 
 /** Writes a(b − c)/b as a − ac/b and as a(1 − c/b), where `sum` is the factor b − c. */

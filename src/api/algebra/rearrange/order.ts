@@ -87,7 +87,8 @@ function getSummandSize({ magnitude }: SignedExpression): number {
 export function sortSummands(
   summands: readonly SignedExpression[],
   { symbolOrder }: LayoutContext,
-): SignedExpression[] {
+): readonly SignedExpression[] {
+  if (summands.length === 1) return summands;
   const sorted = sortByKeys(summands, summand => {
     const { hasPlusMinus, magnitude } = summand;
     const indices = listSymbols(magnitude).map(symbol => symbolOrder.indexOf(symbol));
@@ -96,8 +97,7 @@ export function sortSummands(
     return [...trailingTraits.map(Number), getSummandSize(summand), ...indices];
   });
   const positive = sorted.filter(summand => !summand.isNegative && !summand.hasPlusMinus);
-  const leading = positive.filter(
-    summand => getSummandSize(summand) === getSummandSize(positive[0]),
-  );
+  const sizes = positive.map(getSummandSize);
+  const leading = positive.filter((_, index) => sizes[index] === sizes[0]);
   return [...leading, ...sorted.filter(summand => !leading.includes(summand))];
 }

@@ -57,6 +57,7 @@ export function rearrangePattern(
     symbolOrder: listSymbols(residual),
     writtenProducts: listWrittenProducts(hints.equation),
     writtenKeys: new Set(listNodes(residual).map(serializeExpression)),
+    sumLayouts: new Map(),
   };
   const periodIndex = createSymbol(periodIndexSymbol);
   const simplifyWithSign = (sign: Expression): Expression =>

@@ -1,4 +1,5 @@
-import type { Equation, SymbolValues } from '../../expression';
+import type { Equation, Expression, SymbolValues } from '../../expression';
+import type { Term } from '../terms/term';
 
 /** What is known about an equation beyond its text. It decides between equivalent forms. */
 export interface DisplayHints {
@@ -16,4 +17,6 @@ export interface LayoutContext extends Pick<DisplayHints, 'typicalValues'> {
   writtenProducts: readonly string[][];
   /** Every subexpression of `equation`, serialised. */
   writtenKeys: ReadonlySet<string>;
+  /** Caches each sum's layout, which every candidate form around it would otherwise repeat. */
+  sumLayouts: Map<readonly Term[], Expression>;
 }
