@@ -4,7 +4,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Services } from './api/device';
 import { ErrorBoundary } from './components/layout/ErrorBoundary';
 import { OverlayProvider } from './components/providers/OverlayProvider';
-import { RecentResultsProvider } from './components/providers/RecentResultsProvider';
+import { CalculatorMemoryProvider } from './components/providers/CalculatorMemoryProvider';
+import { DecimalSeparatorProvider } from './components/providers/DecimalSeparatorProvider';
 import { ServicesContext } from './components/providers/services';
 import { StoreProvider } from './components/providers/StoreProvider';
 import { ToastProvider } from './components/providers/ToastProvider';
@@ -16,19 +17,21 @@ export function App({ services }: { services: Services }): ReactElement {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <ServicesContext value={services}>
-          <StoreProvider>
-            <ThemeProvider>
-              <ToastProvider>
-                <RecentResultsProvider>
-                  <ErrorBoundary>
-                    <OverlayProvider>
-                      <RootNavigator />
-                    </OverlayProvider>
-                  </ErrorBoundary>
-                </RecentResultsProvider>
-              </ToastProvider>
-            </ThemeProvider>
-          </StoreProvider>
+          <DecimalSeparatorProvider>
+            <StoreProvider>
+              <ThemeProvider>
+                <ToastProvider>
+                  <CalculatorMemoryProvider>
+                    <ErrorBoundary>
+                      <OverlayProvider>
+                        <RootNavigator />
+                      </OverlayProvider>
+                    </ErrorBoundary>
+                  </CalculatorMemoryProvider>
+                </ToastProvider>
+              </ThemeProvider>
+            </StoreProvider>
+          </DecimalSeparatorProvider>
         </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -36,6 +36,23 @@ test.describe("Newton's second law", () => {
     await expect(getField(page, 'Mass')).toHaveValue('127734');
   });
 
+  test('a double tap on a unit does not reach the keypad beneath it', async ({ page }) => {
+    await fillFields(page, { Mass: '72' });
+    const key = await getButton(page, '5').boundingBox();
+    await pressButton(page, /^Unit for mass/);
+    await page.getByRole('radio', { name: 'kg, kilogram' }).tap({ trial: true });
+    await page.mouse.dblclick(key.x + key.width / 2, key.y + key.height / 2);
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(getField(page, 'Mass')).toHaveValue('72');
+  });
+
+  test('typing replaces a value of the example', async ({ page }) => {
+    await pressButton(page, 'Try an example');
+    await getField(page, 'Mass').tap();
+    for (const key of ['4', '5']) await getButton(page, key).tap();
+    await expect(getField(page, 'Mass')).toHaveValue('45');
+  });
+
   test('KaTeX typesets the working', async ({ page }) => {
     await fillFields(page, { 'Net force': '10', Mass: '2' });
     const firstStep = page.frameLocator('iframe >> visible=true').locator('.step').first();

@@ -59,6 +59,13 @@ describe('search', () => {
     expect(listShowMoreButtons()).toHaveLength(collapsedSectionCount);
   });
 
+  test('finds a tool by what it does', async () => {
+    await renderApp();
+    await typeQuery('quadratic');
+    await openTool('Solver');
+    expect(screen.getByRole('heading', { name: 'Solver' })).toBeOnTheScreen();
+  });
+
   test('without matches, offers to clear the search', async () => {
     await renderApp();
     await typeQuery('qqqqzz');

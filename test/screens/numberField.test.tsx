@@ -9,7 +9,7 @@ import {
   queryButton,
   selectRadio,
 } from './appDriver';
-import { openAccelerationForm } from './calculatorDriver';
+import { chooseFormula, openAccelerationForm } from './calculatorDriver';
 
 async function pressKeys(...names) {
   for (const name of names) await pressButton(name);
@@ -34,6 +34,17 @@ describe('the keypad', () => {
     await dispatchEvent(getField('Mass'), 'selectionChange', { nativeEvent: { selection } });
     await pressKeys(...keys);
     expect(getField('Mass')).toHaveDisplayValue(expected);
+  });
+
+  test.each([
+    [['1', '0'], '10'],
+    [['Multiply', '2'], '9.80665×2'],
+  ])('in a prefilled field, the keys %p give "%s"', async (keys, expected) => {
+    await openAccelerationForm({});
+    await chooseFormula('Weight');
+    await focusField('Acceleration due to gravity');
+    await pressKeys(...keys);
+    expect(getField('Acceleration due to gravity')).toHaveDisplayValue(expected);
   });
 
   test('types the decimal separator of the device', async () => {
@@ -73,6 +84,17 @@ describe('the keypad', () => {
 test('arithmetic shows its value beneath the field', async () => {
   await openAccelerationForm({ Mass: '0.3/2' });
   expect(screen.getByText('= 0.15')).toBeOnTheScreen();
+});
+
+test('the line of the value stays while arithmetic is unfinished', async () => {
+  await openAccelerationForm({ Mass: '' });
+  await pressKeys('1', 'Divide', '2', 'Multiply');
+  expect(screen.getByText('= …')).toBeOnTheScreen();
+});
+
+test('a long number shows its rounded value beneath the field', async () => {
+  await openAccelerationForm({ Mass: '3.9728917142978577e-19' });
+  expect(screen.getByText('= 3.97289e-19')).toBeOnTheScreen();
 });
 
 test('text that is not a number is marked and kept', async () => {

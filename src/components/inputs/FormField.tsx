@@ -43,7 +43,10 @@ export function FormField({
   const isActive = activeFieldId === fieldId;
   const inputRef = useRef<TextInput>(null);
   const containerRef = useRef<View>(null);
-  const { applyEdit, inputProps } = useTextEditing(text, onChangeText);
+  const { applyEdit, inputProps } = useTextEditing(text, onChangeText, {
+    isNumber: kind === 'number',
+    isActive,
+  });
 
   // Runs on every render, because `applyEdit` closes over the current `onChangeText`.
   useLayoutEffect(() =>

@@ -16,6 +16,10 @@ import { VERBATIM_INPUT_PROPS } from './AppTextInput';
 import { FieldError } from './FieldError';
 import { useForm } from './formContext';
 import { FormField, type FormFieldProps } from './FormField';
+import { useLatchedValue } from './useLatchedValue';
+
+/** The characters that fit in an active field on the narrowest phone. */
+const MAX_VISIBLE_LENGTH = 10;
 
 /** The screen width that each column of a NumberFieldRow needs at the default text size. */
 const MIN_COLUMN_WIDTH = 93;
@@ -54,12 +58,26 @@ function KeypadField(fieldProps: Omit<FormFieldProps, 'kind'>): ReactElement {
   return <FormField {...VERBATIM_INPUT_PROPS} {...fieldProps} kind="number" inputMode="none" />;
 }
 
-function ArithmeticValue({ parsed }: { parsed: ParsedNumber }): ReactElement | null {
+/** Shows the value of arithmetic, and of a number so long that its exponent may be out of view. */
+function ValueCaption({
+  parsed,
+  text,
+}: {
+  parsed: ParsedNumber;
+  text: string;
+}): ReactElement | null {
   const format = useNumberFormat();
-  if (parsed.status !== 'ok' || !parsed.isArithmetic) return null;
+  const hasValue =
+    parsed.status === 'ok' && (parsed.isArithmetic || text.length > MAX_VISIBLE_LENGTH);
+  // The line stays while the next operand is typed, so that the form does not jump.
+  const isVisible = useLatchedValue(
+    hasValue,
+    parsed.status === 'invalid' && parsed.reason === 'incomplete',
+  );
+  if (!isVisible) return null;
   return (
-    <AppText variant="caption" color="onSurfaceVariant" style={styles.arithmeticValue}>
-      {`= ${formatNumber(parsed.value, format)}`}
+    <AppText variant="caption" color="onSurfaceVariant" style={styles.valueCaption}>
+      {`= ${hasValue ? formatNumber(parsed.value, format) : '…'}`}
     </AppText>
   );
 }
@@ -92,7 +110,7 @@ export function NumberField(fieldProps: NumberFieldProps): ReactElement {
   const { parsed, message } = useNumberValidation(fieldProps);
   return (
     <KeypadField {...fieldProps} error={message}>
-      <ArithmeticValue parsed={parsed} />
+      <ValueCaption parsed={parsed} text={fieldProps.text} />
       <ReplacementButtons parsed={parsed} onChangeText={fieldProps.onChangeText} />
     </KeypadField>
   );
@@ -108,7 +126,7 @@ function ColumnField(fieldProps: NumberFieldProps): ReactElement {
       accessibilityHint={message}
       style={styles.column}
     >
-      <ArithmeticValue parsed={parsed} />
+      <ValueCaption parsed={parsed} text={fieldProps.text} />
     </KeypadField>
   );
 }
@@ -156,7 +174,7 @@ export function NumberFieldRow({ fields }: { fields: readonly NumberFieldProps[]
 }
 
 const styles = StyleSheet.create({
-  arithmeticValue: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+  valueCaption: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
   replacements: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
   column: { flex: 1 },

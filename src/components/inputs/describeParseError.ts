@@ -2,6 +2,17 @@ import { MAX_EXPRESSION_LENGTH, MAX_NESTING_DEPTH, type ParseError } from '../..
 
 const MAX_QUOTED_LENGTH = 20;
 
+/** What to write instead of a common notation that the parser refuses. */
+const NOTATION_HINTS = new Map([
+  ['°', 'Angles are in radians: write 30° as 30π/180'],
+  ['|', 'Write abs(x)'],
+  ['arcsin', 'Write asin'],
+  ['arccos', 'Write acos'],
+  ['arctan', 'Write atan'],
+  ['log10', 'Write log, which has base 10'],
+  ['lg', 'Write log, which has base 10'],
+]);
+
 function quoteText(text: string): string {
   return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
 }
@@ -9,6 +20,9 @@ function quoteText(text: string): string {
 /** Says what is wrong in the user's words, without the position. */
 export function describeParseError(error: ParseError): string {
   const quoted = quoteText(error.text);
+  const hint = NOTATION_HINTS.get(error.text.toLowerCase());
+  if (hint) return `${quoted} can’t be used here. ${hint}`;
+
   switch (error.reason) {
     case 'empty':
       return 'Enter an expression';

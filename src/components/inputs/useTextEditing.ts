@@ -1,12 +1,20 @@
 import { useEffect, useRef, useState } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
-import { applyTextEdit, type TextEdit, type TextSelection } from './textEdits';
+import {
+  applyTextEdit,
+  createCaret,
+  getPristineNumberSelection,
+  isSameSelection,
+  selectAll,
+  type TextEdit,
+  type TextSelection,
+} from './textEdits';
 
 interface TextEditing {
   applyEdit: (edit: TextEdit) => void;
   inputProps: Pick<
     TextInputProps,
-    'selection' | 'onSelectionChange' | 'onChangeText' | 'onPressIn'
+    'selection' | 'selectTextOnFocus' | 'onSelectionChange' | 'onChangeText' | 'onPressIn'
   >;
 }
 
@@ -18,50 +26,65 @@ interface EditorState {
    * this is true, a report of any other selection is stale.
    */
   isSelectionPending?: boolean;
+  /** The parent supplied the text, and the user has neither edited it nor placed the caret. */
+  isPristine?: boolean;
 }
 
-function createCaret(index: number): TextSelection {
-  return { start: index, end: index };
-}
-
-function isSameSelection(first: TextSelection, second: TextSelection): boolean {
-  return first.start === second.start && first.end === second.end;
+function createPristineState(text: string): EditorState {
+  return { text, selection: createCaret(text.length), isPristine: true };
 }
 
 /** Lets on-screen keys edit a TextInput at its caret, alongside paste and hardware keys. */
-export function useTextEditing(text: string, onChangeText: (text: string) => void): TextEditing {
-  const editorRef = useRef<EditorState>({ text, selection: createCaret(text.length) });
+export function useTextEditing(
+  text: string,
+  onChangeText: (text: string) => void,
+  { isNumber, isActive }: { isNumber: boolean; isActive: boolean },
+): TextEditing {
+  const editorRef = useRef(createPristineState(text));
   // The selection is controlled only after the app edits the text; otherwise it disturbs the IME.
   const [controlled, setControlled] = useState<{ text: string; selection?: TextSelection }>({
     text,
   });
 
+  const [lastTypedText, setLastTypedText] = useState('');
+
   useEffect(() => {
     const wasReplacedByParent = text !== editorRef.current.text;
-    if (wasReplacedByParent) editorRef.current = { text, selection: createCaret(text.length) };
+    if (wasReplacedByParent) editorRef.current = createPristineState(text);
   }, [text]);
 
   function applyEdit(edit: TextEdit): void {
     const editor = editorRef.current;
-    const edited = applyTextEdit(editor.text, editor.selection, edit);
+    const replacedRange =
+      isNumber && editor.isPristine
+        ? getPristineNumberSelection(editor.text, edit)
+        : editor.selection;
+    const edited = applyTextEdit(editor.text, replacedRange, edit);
     const selection = createCaret(edited.caretIndex);
     const isSelectionPending =
       Platform.OS === 'android' && !isSameSelection(selection, editor.selection);
     editorRef.current = { text: edited.text, selection, isSelectionPending };
     setControlled({ text: edited.text, selection });
+    setLastTypedText(edited.text);
     onChangeText(edited.text);
   }
 
   function handleTextChange(typedText: string): void {
     editorRef.current = { text: typedText, selection: editorRef.current.selection };
     setControlled({ text: typedText });
+    setLastTypedText(typedText);
     onChangeText(typedText);
   }
 
   function handleSelectionChange(selection: TextSelection): void {
     const editor = editorRef.current;
     if (editor.isSelectionPending && !isSameSelection(selection, editor.selection)) return;
-    editorRef.current = { text: editor.text, selection };
+    // Focus selects all of a pristine text; any move from that selection is the user's.
+    const isPristine =
+      editor.isPristine &&
+      (isSameSelection(selection, editor.selection) ||
+        !isSameSelection(editor.selection, selectAll(editor.text)));
+    editorRef.current = { text: editor.text, selection, isPristine };
     setControlled({ text: editor.text });
   }
 
@@ -69,10 +92,12 @@ export function useTextEditing(text: string, onChangeText: (text: string) => voi
     applyEdit,
     inputProps: {
       selection: controlled.text === text ? controlled.selection : createCaret(text.length),
+      selectTextOnFocus: isNumber && !isActive && text !== lastTypedText,
       onChangeText: handleTextChange,
       onSelectionChange: event => handleSelectionChange(event.nativeEvent.selection),
       onPressIn: () => {
         editorRef.current.isSelectionPending = false;
+        if (isActive) editorRef.current.isPristine = false;
       },
     },
   };

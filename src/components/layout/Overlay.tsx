@@ -88,7 +88,7 @@ export function Overlay({ placement, label, onDismiss, children }: OverlayProps)
             </Modal>
           </Animated.View>
           {/* VoiceOver ignores the siblings of a Modal, so the toasts are one level above it. */}
-          <ToastHost bottomInset={insets.bottom} />
+          <ToastHost edge="top" inset={insets.top} />
         </View>
       </KeyboardAvoidingView>
     </Portal>

@@ -39,7 +39,7 @@ export function Screen({
         {header}
         <View style={styles.content}>
           {children}
-          {isFocused && !hasOverlay && <ToastHost bottomInset={footer ? 0 : bottomInset} />}
+          {isFocused && !hasOverlay && <ToastHost edge="bottom" inset={footer ? 0 : bottomInset} />}
         </View>
         {footer}
       </View>

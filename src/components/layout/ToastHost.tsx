@@ -44,11 +44,17 @@ function ToastBar({ toast: { id, message, action } }: { toast: Toast }): ReactEl
   );
 }
 
-/** Draws the current toasts at the bottom of its parent: the focused screen or an open overlay. */
-export function ToastHost({ bottomInset }: { bottomInset: number }): ReactElement {
+/** Draws the current toasts at one edge of its parent: the focused screen or an open overlay. */
+export function ToastHost({
+  edge,
+  inset,
+}: {
+  edge: 'top' | 'bottom';
+  inset: number;
+}): ReactElement {
   const toasts = useToastList();
   return (
-    <View style={[styles.host, { bottom: bottomInset + spacing.md }]}>
+    <View style={[styles.host, { [edge]: inset + spacing.md }]}>
       {toasts.map(toast => (
         <ToastBar key={toast.id} toast={toast} />
       ))}

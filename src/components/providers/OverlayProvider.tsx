@@ -12,6 +12,8 @@ import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useRequiredContext } from './useRequiredContext';
 
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
 const SetOverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 const HasOverlayContext = createContext(false);
 
@@ -19,6 +21,15 @@ const HasOverlayContext = createContext(false);
 export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
   const [overlayCount, setOverlayCount] = useState(0);
   const hasOverlay = overlayCount > 0;
+
+  // Until the count settles, a view absorbs touches. Otherwise the second tap of a double tap would
+  // hit whatever an opening or closing overlay has just placed under the finger.
+  const [settledCount, setSettledCount] = useState(0);
+  useEffect(() => {
+    const timeout = setTimeout(() => setSettledCount(overlayCount), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeout);
+  }, [overlayCount]);
+
   return (
     <SetOverlayCountContext value={setOverlayCount}>
       <HasOverlayContext value={hasOverlay}>
@@ -27,6 +38,9 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
             {children}
           </View>
         </Portal.Host>
+        {overlayCount !== settledCount && (
+          <View collapsable={false} style={StyleSheet.absoluteFill} />
+        )}
       </HasOverlayContext>
     </SetOverlayCountContext>
   );

@@ -7,7 +7,6 @@ import {
   type ReactElement,
 } from 'react';
 import { createStore, type Store, type UserData } from '../../api/storage';
-import { DecimalSeparatorProvider } from './DecimalSeparatorProvider';
 import { useServices } from './services';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -21,11 +20,7 @@ export function StoreProvider({ children }: PropsWithChildren): ReactElement | n
   useEffect(() => {
     void store.load().then(() => setIsLoaded(true));
   }, [store]);
-  return isLoaded ? (
-    <StoreContext value={store}>
-      <DecimalSeparatorProvider>{children}</DecimalSeparatorProvider>
-    </StoreContext>
-  ) : null;
+  return isLoaded ? <StoreContext value={store}>{children}</StoreContext> : null;
 }
 
 export function useStore(): Store {

@@ -1,36 +1,43 @@
+import type { Quantity } from '../../api/catalog';
+
 const MAX_RESULT_COUNT = 10;
-/** A result that is superseded within this time was an intermediate state while typing. */
-const INTERMEDIATE_RESULT_MS = 2000;
 
 export interface RecentResult {
   /** The unknown and its formula: "Mass · Density". */
   title: string;
-  /** The serialised inputs. They identify a result that is shown again in another unit. */
-  inputsKey: string;
+  inputs: Record<string, Quantity>;
   roots: readonly number[];
   unitId: string;
 }
 
-/** The calculator's last results since launch, newest first. They are never stored. */
+/** The calculator's last results, newest first. */
 export interface RecentResults {
   listResults: () => readonly RecentResult[];
-  addResult: (result: RecentResult) => void;
+  /** Replaces the live result, which changes with each keystroke and is not listed yet. */
+  setPendingResult: (result: RecentResult | undefined) => void;
+  commitPendingResult: () => void;
   clearResults: () => void;
 }
 
+/** Ignores the result unit, so that one result is not listed once per unit. */
+function getResultKey({ title, inputs }: RecentResult): string {
+  return JSON.stringify([title, inputs]);
+}
+
 export function createRecentResults(): RecentResults {
-  let results: (RecentResult & { addedAtMs: number })[] = [];
+  let results: RecentResult[] = [];
+  let pendingResult: RecentResult | undefined;
   return {
     listResults: () => results,
-    addResult: result => {
-      const addedAtMs = Date.now();
-      const retainedResults = results.filter(other => {
-        const isIntermediate = addedAtMs - other.addedAtMs < INTERMEDIATE_RESULT_MS;
-        return (
-          other.title !== result.title || (other.inputsKey !== result.inputsKey && !isIntermediate)
-        );
-      });
-      results = [{ ...result, addedAtMs }, ...retainedResults].slice(0, MAX_RESULT_COUNT);
+    setPendingResult: result => {
+      pendingResult = result;
+    },
+    commitPendingResult: () => {
+      if (!pendingResult) return;
+      const pendingKey = getResultKey(pendingResult);
+      const otherResults = results.filter(result => getResultKey(result) !== pendingKey);
+      results = [pendingResult, ...otherResults].slice(0, MAX_RESULT_COUNT);
+      pendingResult = undefined;
     },
     clearResults: () => {
       results = [];

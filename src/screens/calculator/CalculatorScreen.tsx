@@ -1,6 +1,5 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getFormula } from '../../api/catalog';
 import { Button } from '../../components/controls/Button';
 import { FormScreen } from '../../components/inputs/FormScreen';
 import { HeaderButton, ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -9,17 +8,9 @@ import { useNumberFormat } from '../../components/providers/useNumberFormat';
 import { useRecentItem } from '../../components/providers/useRecentItem';
 import { spacing } from '../../components/theme/tokens';
 import type { RootScreenProps } from '../routes';
-import {
-  changeFormula,
-  changeUnit,
-  changeUnknown,
-  clearForm,
-  fillExample,
-  isFormEmpty,
-  listInputVariables,
-} from './calculatorForm';
+import { clearForm, fillExample, isFormEmpty, listInputVariables } from './calculatorForm';
 import { CalculatorResult } from './CalculatorResult';
-import { evaluateCalculatorForm } from './evaluateCalculatorForm';
+import { changeUnit } from './formEdits';
 import { FormulaCard } from './FormulaCard';
 import { describeInputError } from './messages';
 import { SaveDialog } from './SaveDialog';
@@ -33,22 +24,15 @@ export function CalculatorScreen({ route }: RootScreenProps<'Calculator'>): Reac
   const calculation = useUserData(({ calculations }) =>
     calculations.find(({ id }) => id === route.params?.calculationId),
   );
-  const { form, updateForm, evaluation } = useCalculatorForm(route.params?.formulaId, calculation);
+  const { form, updateForm, evaluation, selectFormula, selectUnknown } = useCalculatorForm(
+    route.params?.formulaId,
+    calculation,
+  );
   const [isSaving, setIsSaving] = useState(false);
   const { formula } = form;
   const variables = listInputVariables(form);
   const errors = evaluation.result.status === 'invalid-input' ? evaluation.result.errors : {};
   useRecentItem('formula', formula.id);
-
-  const selectFormula = useCallback(
-    (formulaId: string) => updateForm(current => changeFormula(current, getFormula(formulaId))),
-    [updateForm],
-  );
-  const selectUnknown = useCallback(
-    (symbol: string) =>
-      updateForm(current => changeUnknown(current, symbol, evaluateCalculatorForm(current).roots)),
-    [updateForm],
-  );
 
   const header = (
     <ScreenHeader title={formula.name}>

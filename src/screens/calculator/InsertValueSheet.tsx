@@ -1,14 +1,22 @@
 import type { ReactElement } from 'react';
 import { getUnit, type FormulaVariable, type Quantity } from '../../api/catalog';
+import { printSymbolText } from '../../api/expression';
+import type { NumberFormat } from '../../api/numbers';
 import { formatQuantity } from '../../api/units';
 import { FilterSheet } from '../../components/inputs/FilterSheet';
 import { EmptyState } from '../../components/layout/EmptyState';
 import { ListRow } from '../../components/layout/ListRow';
-import { useRecentResults } from '../../components/providers/RecentResultsProvider';
+import { useCalculatorMemory } from '../../components/providers/CalculatorMemoryProvider';
 import { useUserData } from '../../components/providers/StoreProvider';
 import { useNumberFormat } from '../../components/providers/useNumberFormat';
 import { getInlineMeaning } from './inlineMeaning';
 import { listInsertableValues } from './insertableValues';
+
+function formatInputs(inputs: Record<string, Quantity>, format: NumberFormat): string {
+  return Object.entries(inputs)
+    .map(([symbol, quantity]) => `${printSymbolText(symbol)} = ${formatQuantity(quantity, format)}`)
+    .join(' · ');
+}
 
 interface InsertValueSheetProps {
   variable: FormulaVariable;
@@ -22,14 +30,14 @@ export function InsertValueSheet({
   onDismiss,
 }: InsertValueSheetProps): ReactElement {
   const format = useNumberFormat();
-  const { listResults } = useRecentResults();
+  const { recentResults } = useCalculatorMemory();
   const calculations = useUserData(userData => userData.calculations);
   return (
     <FilterSheet
       title={`Insert the ${getInlineMeaning(variable)}`}
       sections={listInsertableValues(
         getUnit(variable.siUnit).category,
-        listResults(),
+        recentResults.listResults(),
         calculations,
       )}
       getKey={item => item.key}
@@ -37,6 +45,7 @@ export function InsertValueSheet({
       renderItem={item => (
         <ListRow
           title={item.title}
+          caption={item.inputs && formatInputs(item.inputs, format)}
           titleVariant="body"
           value={formatQuantity(item, format)}
           valueColor="onSurfaceVariant"

@@ -3,6 +3,7 @@ import type { Formula } from '../../api/catalog';
 import type { CalculationDraft, SavedCalculation, WriteResult } from '../../api/storage';
 import { TitleDialog } from '../../components/inputs/TitleDialog';
 import { truncateTitle } from '../../components/inputs/titles';
+import { useCalculatorMemory } from '../../components/providers/CalculatorMemoryProvider';
 import { useStore } from '../../components/providers/StoreProvider';
 import { useWriteActions } from '../../components/providers/useWriteActions';
 import { useRootNavigation } from '../routes';
@@ -23,6 +24,7 @@ export function SaveDialog({
   onDismiss,
 }: SaveDialogProps): ReactElement {
   const navigation = useRootNavigation();
+  const { draftsByFormulaId } = useCalculatorMemory();
   const store = useStore();
   const { reportWrite } = useWriteActions();
 
@@ -34,7 +36,10 @@ export function SaveDialog({
     const isSaved = await reportWrite(
       writeDraft({ ...request, title, formulaId: formula.id, result: roots[0], results: roots }),
     );
-    if (isSaved) navigation.popTo('Tabs', { screen: 'History' });
+    if (isSaved) {
+      draftsByFormulaId.delete(formula.id);
+      navigation.popTo('Tabs', { screen: 'History' });
+    }
     return isSaved;
   }
 

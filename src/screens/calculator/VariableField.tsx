@@ -7,13 +7,11 @@ import { useForm } from '../../components/inputs/formContext';
 import { NumberField } from '../../components/inputs/NumberField';
 import { UnitSheet } from '../../components/inputs/UnitSheet';
 import {
-  changeText,
-  changeUnit,
-  hasUnitPicker,
-  insertQuantity,
-  type CalculatorForm,
+  useCalculatorMemory,
   type FieldState,
-} from './calculatorForm';
+} from '../../components/providers/CalculatorMemoryProvider';
+import { hasUnitPicker, type CalculatorForm } from './calculatorForm';
+import { changeText, changeUnit, insertQuantity } from './formEdits';
 import { getInlineMeaning } from './inlineMeaning';
 import { InsertValueSheet } from './InsertValueSheet';
 
@@ -36,6 +34,14 @@ export const VariableField = memo(function VariableField({
   const meaning = getInlineMeaning(variable);
   const unitLabel = `Unit for ${meaning}`;
 
+  const { commitPendingResult } = useCalculatorMemory().recentResults;
+
+  function handleTextChange(text: string): void {
+    // Emptying the field in one step starts a new problem, so the result on screen was final.
+    if (text === '' && field.text.length > 1) commitPendingResult();
+    updateForm(form => changeText(form, symbol, text));
+  }
+
   const accessory = (
     <>
       {isActive && (
@@ -43,7 +49,10 @@ export const VariableField = memo(function VariableField({
           icon="playlist-plus"
           color="primary"
           label={`Insert a value for ${meaning}`}
-          onPress={() => setOpenSheet('insert')}
+          onPress={() => {
+            commitPendingResult();
+            setOpenSheet('insert');
+          }}
         />
       )}
       {hasUnitPicker(variable) && (
@@ -61,7 +70,8 @@ export const VariableField = memo(function VariableField({
         text={field.text}
         error={error}
         accessory={accessory}
-        onChangeText={text => updateForm(form => changeText(form, symbol, text))}
+        onChangeText={handleTextChange}
+        onDeactivate={commitPendingResult}
       />
       {openSheet === 'unit' && (
         <UnitSheet

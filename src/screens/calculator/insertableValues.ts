@@ -6,17 +6,17 @@ import type { RecentResult } from '../../components/providers/recentResults';
 interface InsertableValue extends Quantity {
   key: string;
   title: string;
+  inputs?: RecentResult['inputs'];
 }
 
-interface Candidate {
-  title: string;
+interface Candidate extends Pick<InsertableValue, 'title' | 'inputs'> {
   value: number | null;
   unitId: string | null;
 }
 
 function listBodyCandidates(body: Body): Candidate[] {
   return [
-    { title: body.name, value: body.massKg, unitId: 'kg' },
+    { title: `${body.name} · mass`, value: body.massKg, unitId: 'kg' },
     { title: `${body.name} · radius`, value: body.radiusKm, unitId: 'km' },
     { title: `${body.name} · distance from the Sun`, value: body.meanDistanceAU, unitId: 'au' },
     { title: `${body.name} · orbit radius`, value: body.orbitRadiusKm, unitId: 'km' },
@@ -35,9 +35,9 @@ export function listInsertableValues(
     sectionTitle: string,
     candidates: Candidate[],
   ): ListSection<InsertableValue> {
-    const items = candidates.flatMap(({ title, value, unitId }, index) =>
+    const items = candidates.flatMap(({ value, unitId, ...description }, index) =>
       value !== null && unitId !== null && findUnit(unitId)?.category === category
-        ? [{ key: String(index), title, value, unitId }]
+        ? [{ ...description, key: String(index), value, unitId }]
         : [],
     );
     return { title: sectionTitle, items };
@@ -51,9 +51,7 @@ export function listInsertableValues(
   return [
     createSection(
       'Your results',
-      recentResults.flatMap(({ title, roots, unitId }) =>
-        roots.map(value => ({ title, value, unitId })),
-      ),
+      recentResults.flatMap(({ roots, ...result }) => roots.map(value => ({ ...result, value }))),
     ),
     createSection(
       'Saved calculations',

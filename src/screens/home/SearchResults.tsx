@@ -8,6 +8,8 @@ import { groupIntoSections, type ListSection } from '../../components/layout/sec
 import { useNumberFormat } from '../../components/providers/useNumberFormat';
 import { openItem, useOpenFormula, useRootNavigation } from '../routes';
 import { summarizeItem } from './summarizeItem';
+import { ToolMatches } from './ToolMatches';
+import { searchTools } from './tools';
 
 const COLLAPSED_ROW_COUNT = 5;
 
@@ -61,6 +63,7 @@ export function SearchResults({ query, matches, onClear }: SearchResultsProps): 
   const openFormula = useOpenFormula();
   const { decimalSeparator } = useNumberFormat();
   const [expansion, setExpansion] = useState<Expansion>({ query, kinds: [] });
+  const tools = searchTools(query);
   const expandedKinds = expansion.query === query ? expansion.kinds : [];
 
   function renderRow({ hiddenCount, ...reference }: ResultRow): ReactElement | undefined {
@@ -96,11 +99,14 @@ export function SearchResults({ query, matches, onClear }: SearchResultsProps): 
       getKey={row => row.id}
       renderItem={renderRow}
       scrollResetKey={query}
+      header={tools.length > 0 ? <ToolMatches tools={tools} /> : undefined}
       emptyState={
-        <NoSearchResults
-          message="Try a name, a quantity or a symbol, such as “kinetic energy”, “F=ma” or “Fe”."
-          onClear={onClear}
-        />
+        tools.length > 0 ? undefined : (
+          <NoSearchResults
+            message="Try a name, a quantity or a symbol, such as “kinetic energy”, “F=ma” or “Fe”."
+            onClear={onClear}
+          />
+        )
       }
     />
   );

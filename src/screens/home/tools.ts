@@ -2,7 +2,7 @@ import { getDataVersion, listBodies, TOPICS } from '../../api/catalog';
 import type { IconName } from '../../components/theme/Icon';
 import type { AccentName } from '../../components/theme/tokens';
 
-interface Tool {
+export interface Tool {
   route:
     | 'Formulas'
     | 'Calculator'
@@ -17,6 +17,7 @@ interface Tool {
   caption: string;
   icon: IconName;
   accent: AccentName;
+  keywords: readonly string[];
 }
 
 export const TOOLS: readonly Tool[] = [
@@ -26,6 +27,7 @@ export const TOOLS: readonly Tool[] = [
     caption: `${TOPICS.length} topics`,
     icon: 'function-variant',
     accent: 'blue',
+    keywords: ['equations'],
   },
   {
     route: 'Calculator',
@@ -33,6 +35,7 @@ export const TOOLS: readonly Tool[] = [
     caption: 'Any unknown',
     icon: 'calculator-variant-outline',
     accent: 'violet',
+    keywords: ['calculate'],
   },
   {
     route: 'Constants',
@@ -40,6 +43,7 @@ export const TOOLS: readonly Tool[] = [
     caption: getDataVersion('constants').version,
     icon: 'pi',
     accent: 'amber',
+    keywords: ['codata'],
   },
   {
     route: 'Converter',
@@ -47,6 +51,7 @@ export const TOOLS: readonly Tool[] = [
     caption: 'eV, °C, ft, lb',
     icon: 'swap-horizontal',
     accent: 'teal',
+    keywords: ['convert units', 'units', 'unit converter', 'conversion'],
   },
   {
     route: 'Graphs',
@@ -54,14 +59,23 @@ export const TOOLS: readonly Tool[] = [
     caption: 'Plot and zoom',
     icon: 'chart-bell-curve',
     accent: 'pink',
+    keywords: ['plot', 'graphing', 'function'],
   },
-  { route: 'Solver', label: 'Solver', caption: 'Find roots', icon: 'variable', accent: 'green' },
+  {
+    route: 'Solver',
+    label: 'Solver',
+    caption: 'Find roots',
+    icon: 'variable',
+    accent: 'green',
+    keywords: ['solve equation', 'quadratic', 'simultaneous equations', 'polynomial', 'roots'],
+  },
   {
     route: 'PeriodicTable',
     label: 'Periodic Table',
     caption: '118 elements',
     icon: 'periodic-table',
     accent: 'red',
+    keywords: ['elements', 'chemistry'],
   },
   {
     route: 'SolarSystem',
@@ -69,6 +83,7 @@ export const TOOLS: readonly Tool[] = [
     caption: `${listBodies().length} bodies`,
     icon: 'orbit',
     accent: 'orange',
+    keywords: ['astronomy'],
   },
   {
     route: 'GreekAlphabet',
@@ -76,5 +91,19 @@ export const TOOLS: readonly Tool[] = [
     caption: '24 letters',
     icon: 'omega',
     accent: 'cyan',
+    keywords: ['letters'],
   },
 ];
+
+/** A shorter prefix is more often another word: "period" is not "periodic table". */
+const MIN_PREFIX_FRACTION = 0.55;
+
+/** Lists the tools whose label or keyword starts with `query`. */
+export function searchTools(query: string): Tool[] {
+  const prefix = query.trim().toLowerCase();
+  return TOOLS.filter(({ label, keywords }) =>
+    [label.toLowerCase(), ...keywords].some(
+      phrase => phrase.startsWith(prefix) && prefix.length >= phrase.length * MIN_PREFIX_FRACTION,
+    ),
+  );
+}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSingleSubmit } from '../../components/controls/useSingleSubmit';
 import { ConfirmDialog } from '../../components/layout/ConfirmDialog';
-import { useRecentResults } from '../../components/providers/RecentResultsProvider';
+import { useCalculatorMemory } from '../../components/providers/CalculatorMemoryProvider';
 import { useStore } from '../../components/providers/StoreProvider';
 import { useToastActions } from '../../components/providers/ToastProvider';
 import { useRootNavigation } from '../routes';
@@ -9,7 +9,7 @@ import { useRootNavigation } from '../routes';
 export function ClearDataDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const navigation = useRootNavigation();
   const store = useStore();
-  const { clearResults } = useRecentResults();
+  const { recentResults, draftsByFormulaId } = useCalculatorMemory();
   const { showToast, dismissAllToasts } = useToastActions();
 
   const clearData = useSingleSubmit(async () => {
@@ -18,7 +18,8 @@ export function ClearDataDialog({ onDismiss }: { onDismiss: () => void }): React
       showToast('Your data couldn’t be cleared. Please try again.');
       return false;
     }
-    clearResults();
+    recentResults.clearResults();
+    draftsByFormulaId.clear();
     dismissAllToasts();
     showToast('All your data was cleared');
     // Remounting the tabs discards their state too, such as the text in Home's search field.

@@ -7,7 +7,7 @@ import { AppText } from '../../components/theme/AppText';
 import { spacing } from '../../components/theme/tokens';
 import { printPreview } from './printPreview';
 import { listEnteredTexts, type SolverForm } from './solverForm';
-import { useLatchedValue } from './useLatchedValue';
+import { useLatchedValue } from '../../components/inputs/useLatchedValue';
 
 const FONT_SIZE = 21;
 const PLACEHOLDERS = {

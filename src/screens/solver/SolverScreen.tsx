@@ -24,7 +24,7 @@ import {
   type SolverMode,
 } from './solverForm';
 import { SolverResult } from './SolverResult';
-import { useLatchedValue } from './useLatchedValue';
+import { useLatchedValue } from '../../components/inputs/useLatchedValue';
 import { useIsResultPinned } from './useIsResultPinned';
 import { useSolverForm } from './useSolverForm';
 

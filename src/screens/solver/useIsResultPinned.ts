@@ -1,7 +1,7 @@
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useHasOverlay } from '../../components/providers/OverlayProvider';
 import { useTheme } from '../../components/theme/theme';
-import { useLatchedValue } from './useLatchedValue';
+import { useLatchedValue } from '../../components/inputs/useLatchedValue';
 
 /** In a shorter frame, the keyboard leaves room for the active field only. */
 const MIN_FRAME_HEIGHT = 540;
