@@ -72,7 +72,8 @@ export function takeRoot(radicand: Term, index: number, context: LayoutContext):
   // Of equally simple forms, the root of a monomial stays whole and the root of a sum does not.
   const hasSum = radicand.factors.some(({ base, exponent }) => base.kind === 'sum' && exponent > 0);
   const outerTerms = hasSum ? [...extractions, createTerm(1)] : [createTerm(1), ...extractions];
-  const roots = outerTerms.map(outer =>
+  const distinctTerms = new Map(outerTerms.map(outer => [JSON.stringify(outer), outer])).values();
+  const roots = Array.from(distinctTerms, outer =>
     multiplyTerms(
       outer,
       createRoot(divideTerms(radicand, raiseTerm(outer, index)), index, context),
