@@ -48,7 +48,7 @@ test('a press shows the copied value in a toast', async () => {
 test.each([
   [/^Copy with unit/, '6.67430 × 10⁻¹¹ m³/(kg·s²)'],
   [/^Copy with uncertainty/, '(6.67430 × 10⁻¹¹ ± 0.00015 × 10⁻¹¹) m³/(kg·s²)'],
-  [/^Copy as LaTeX/, 'G = 6.67430 \\times 10^{-11}\\ \\mathrm{m^{3}/(kg\\,s^{2})}'],
+  [/^Copy as LaTeX/, 'G = 6.67430 \\times 10^{-11}\\mathrm{\\ m^{3}/(kg{\\cdot}s^{2})}'],
 ])('a long press offers %s', async (actionName, expected) => {
   const clipboard = await openConstants();
   await longPressButton(/^Gravitational constant,/);
@@ -59,7 +59,7 @@ test.each([
 test('the copy formats are also accessibility actions', async () => {
   const clipboard = await openConstants();
   await runAccessibilityAction(getButton(/^Speed of light/), 'Copy as LaTeX');
-  expect(clipboard.copiedTexts).toEqual(['c = 299792458\\ \\mathrm{m/s}']);
+  expect(clipboard.copiedTexts).toEqual(['c = 299792458\\mathrm{\\ m/s}']);
 });
 
 test('search announces the number of matches', async () => {

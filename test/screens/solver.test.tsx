@@ -174,6 +174,16 @@ describe('recent entries', () => {
     expect(screen.getByText('1,5')).toBeOnTheScreen();
   });
 
+  test('an entry reloads with its search range', async () => {
+    const services = await enterEquation('sin(x) = 1');
+    await fillFields({ 'Search from': '0', 'Search to': '2' });
+    await pressButton('Done');
+    await restartApp(services);
+    await openTool('Solver');
+    await pressButton(/^sin\(x\) = 1/);
+    expect(getField('Search to')).toHaveDisplayValue('2');
+  });
+
   test('reloading an entry first stores the equation that it replaces', async () => {
     await enterEquation('2x = 4');
     await pressButton('Clear');

@@ -1,3 +1,4 @@
+export { formatInlineName } from './formatInlineName';
 export { printFormulaSpeech, printFormulaText } from './printFormula';
 export { buildSolutionSteps } from './solutionSteps';
 export { solveFormula } from './solveFormula';
@@ -11,4 +12,4 @@ export type {
   SolutionStep,
   SolvedFormula,
 } from './types';
-export { getDefaultUnitId } from './variables';
+export { getDefaultUnitId, isUnitOfVariable } from './variables';

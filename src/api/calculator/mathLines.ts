@@ -10,28 +10,10 @@ import {
   type SymbolValues,
 } from '../expression';
 import { formatNumber, type NumberFormat } from '../numbers';
-import { appendUnitLabel } from '../units';
+import { appendUnitLabel, printUnitLatex } from '../units';
 import type { MathLine } from './types';
 
 const MAX_CACHED_NUMBERS = 32;
-const SUPERSCRIPT_CHARACTERS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁻';
-const PLAIN_CHARACTERS = '0123456789-';
-const UNIT_CHARACTER_LATEX: Record<string, string> = {
-  ' ': '\\ ',
-  '%': '\\%',
-  '·': '{\\cdot}',
-  '°': '{}^{\\circ}',
-  '′': "{}'",
-  '″': "{}''",
-  µ: '{\\mu}',
-  Ω: '{\\Omega}',
-  Å: '\\mathring{A}',
-  '⊕': '_{\\oplus}',
-  '☉': '_{\\odot}',
-  '₀': '_0',
-  ₑ: '_e',
-  ₕ: '_h',
-};
 
 export function joinLines(parts: readonly MathLine[], separator: string): MathLine {
   return {
@@ -69,15 +51,7 @@ export function printNumberLine(value: number, format: NumberFormat): MathLine {
 /** `unitText` includes the space that separates it from `number`, if there is one. */
 export function appendUnitText(number: MathLine, unitText: string): MathLine {
   if (unitText.trim() === '') return number;
-  const unitLatex = unitText
-    .replace(/[^\w/]/g, character => UNIT_CHARACTER_LATEX[character] ?? character)
-    .replace(/[⁰¹²³⁴-⁹⁻]+/g, superscript => {
-      const indices = Array.from(superscript, character =>
-        SUPERSCRIPT_CHARACTERS.indexOf(character),
-      );
-      return `^{${indices.map(index => PLAIN_CHARACTERS[index]).join('')}}`;
-    });
-  return { latex: `${number.latex}\\mathrm{${unitLatex}}`, text: number.text + unitText };
+  return { latex: number.latex + printUnitLatex(unitText), text: number.text + unitText };
 }
 
 export function printQuantityLine({ value, unitId }: Quantity, format: NumberFormat): MathLine {

@@ -1,16 +1,12 @@
 import { type Formula, getConstant } from '../catalog';
 import { getEquation, printEquationSpeech, printEquationText } from '../expression';
-
-/** Lowers the capital of sentence case, but not that of an abbreviation such as "RMS speed". */
-function lowerFirstWord(phrase: string): string {
-  return phrase.replace(/^[A-Z](?=[a-z])/, letter => letter.toLowerCase());
-}
+import { formatInlineName } from './formatInlineName';
 
 /** For a screen reader: "net force equals mass times acceleration". */
 export function printFormulaSpeech(formula: Formula): string {
   const getSymbolName = (symbol: string): string => {
     const variable = formula.variables.find(candidate => candidate.symbol === symbol);
-    return lowerFirstWord(variable?.meaning ?? getConstant(symbol).name);
+    return formatInlineName(variable?.meaning ?? getConstant(symbol).name);
   };
   return printEquationSpeech(getEquation(formula.expression), { getSymbolName });
 }

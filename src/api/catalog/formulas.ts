@@ -28,6 +28,8 @@ export interface Formula {
   numericExpression?: string;
   displayLatex: string;
   explanation: string;
+  /** Set for the formulas that every first course teaches. Search prefers them to their variants. */
+  isCommon?: boolean;
   keywords: readonly string[];
   variables: readonly FormulaVariable[];
   relatedConstantIds: readonly string[];

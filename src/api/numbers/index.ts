@@ -1,5 +1,5 @@
 export { formatSuperscript } from '../expression';
 export { formatFullNumber, formatNumber, formatReferenceNumber } from './formatNumber';
 export type { NumberFormat } from './formatNumber';
-export { parseNumber } from './parseNumber';
-export type { InvalidNumberReason, ParsedNumber } from './parseNumber';
+export { parseNumber, parseNumberOrNaN } from './parseNumber';
+export type { AmbiguityReason, InvalidNumberReason, ParsedNumber } from './parseNumber';

@@ -2,6 +2,7 @@ import {
   type DecimalSeparator,
   evaluateArithmetic,
   FUNCTION_NAMES,
+  MAX_EXPRESSION_LENGTH,
   type ParsedExpression,
   type ParseError,
   parseExpression,
@@ -9,6 +10,8 @@ import {
 
 export type InvalidNumberReason =
   'incomplete' | 'not-a-number' | 'overflow' | 'underflow' | 'undefined' | 'too-long';
+
+export type AmbiguityReason = 'separator' | 'exponent';
 
 type UnambiguousNumber =
   | { status: 'ok'; value: number; isArithmetic: boolean }
@@ -18,7 +21,7 @@ type UnambiguousNumber =
 export type ParsedNumber =
   | UnambiguousNumber
   /** `candidates` ascend; `replacements` holds the unambiguous field text for each. */
-  | { status: 'ambiguous'; candidates: number[]; replacements: string[] };
+  | { status: 'ambiguous'; reason: AmbiguityReason; candidates: number[]; replacements: string[] };
 
 interface Reading {
   text: string;
@@ -31,6 +34,8 @@ const GROUPED_READING = 1;
 
 /** Suffixes that finish a digit group or an exponent: `299 79`, `6.67e-`, `2⁻`, `3x1`. */
 const NUMBER_COMPLETIONS = ['', '1', '00', '000', '¹', '^1', '0^1', '10^1', '1)'];
+/** `2×10-6`, which is also what a copied superscript often becomes. */
+const FLAT_EXPONENT = /^(\s*[-−]?[\d.,]+)\s*[×*·]\s*10[-−–](\d+)\s*$/;
 const WORDS = ['pi', ...FUNCTION_NAMES];
 
 /** Suffixes that could finish the last token of `text`. */
@@ -94,11 +99,42 @@ function evaluateReading(
   return { status: 'ok', value: result.value, isArithmetic: unsigned.type !== 'number' };
 }
 
+function createAmbiguity(
+  reason: AmbiguityReason,
+  readings: { value: number; text: string }[],
+): ParsedNumber {
+  const ascendingReadings = [...readings].sort((first, second) => first.value - second.value);
+  return {
+    status: 'ambiguous',
+    reason,
+    candidates: ascendingReadings.map(reading => reading.value),
+    replacements: ascendingReadings.map(reading => reading.text),
+  };
+}
+
+function findExponentAmbiguity(
+  text: string,
+  decimalSeparator: DecimalSeparator,
+): ParsedNumber | undefined {
+  const match = text.length <= MAX_EXPRESSION_LENGTH && FLAT_EXPONENT.exec(text);
+  if (!match) return undefined;
+  const [, mantissa, digits] = match;
+  const readings = [`${mantissa}e−${digits}`, `${mantissa}×10 − ${digits}`].flatMap(readingText => {
+    const reading = resolveAmbiguities(readingText, decimalSeparator, DECIMAL_READING);
+    const result = evaluateReading(reading, decimalSeparator);
+    return result.status === 'ok' ? { value: result.value, text: reading.text } : [];
+  });
+  return readings.length === 2 ? createAmbiguity('exponent', readings) : undefined;
+}
+
 /**
  * Reads the text of a number field: a number in any accepted notation, or arithmetic. If several
  * numbers in it are ambiguous, the two candidates read all of them the same way.
  */
 export function parseNumber(text: string, decimalSeparator: DecimalSeparator): ParsedNumber {
+  const exponentAmbiguity = findExponentAmbiguity(text, decimalSeparator);
+  if (exponentAmbiguity) return exponentAmbiguity;
+
   const decimalReading = resolveAmbiguities(text, decimalSeparator, DECIMAL_READING);
   const decimal = evaluateReading(decimalReading, decimalSeparator);
   if (decimalReading.text === text || decimal.status !== 'ok') return decimal;
@@ -107,13 +143,13 @@ export function parseNumber(text: string, decimalSeparator: DecimalSeparator): P
   const grouped = evaluateReading(groupedReading, decimalSeparator);
   if (grouped.status !== 'ok' || grouped.value === decimal.value) return grouped;
 
-  const candidates = [
+  return createAmbiguity('separator', [
     { value: decimal.value, text: decimalReading.text },
     { value: grouped.value, text: groupedReading.text },
-  ].sort((first, second) => first.value - second.value);
-  return {
-    status: 'ambiguous',
-    candidates: candidates.map(candidate => candidate.value),
-    replacements: candidates.map(candidate => candidate.text),
-  };
+  ]);
+}
+
+export function parseNumberOrNaN(text: string, decimalSeparator: DecimalSeparator): number {
+  const parsed = parseNumber(text, decimalSeparator);
+  return parsed.status === 'ok' ? parsed.value : NaN;
 }

@@ -13,8 +13,7 @@ interface DocumentMatch {
 export interface TermMatches {
   /** Keyed by document id. */
   documents: ReadonlyMap<number, DocumentMatch>;
-  /** The inverse document frequency of the term. */
-  rarity: number;
+  inverseDocumentFrequency: number;
 }
 
 /** The last or only term of a query may be unfinished. */
@@ -39,7 +38,7 @@ const FIELD_WEIGHTS = [
 /** The share of its weight that a field adds when the term is in a better field too. */
 const SECONDARY_FIELD_FACTOR = 0.1;
 /** Added to a term's frequency, so that one incidental word cannot outweigh the subject. */
-const RARITY_SMOOTHING = 10;
+const FREQUENCY_SMOOTHING = 10;
 const RELATED_WORD_SIMILARITY = 0.55;
 const CORRECTION_CONFIDENCE = 0.6;
 /** A finished word of this length also matches as a prefix, as in "grav potential". */
@@ -70,7 +69,9 @@ function weighPostings(postings: readonly Posting[], queryTerm: string): TermMat
   });
   return {
     documents,
-    rarity: Math.log(1 + getSearchIndex().entries.length / (RARITY_SMOOTHING + frequency)),
+    inverseDocumentFrequency: Math.log(
+      1 + getSearchIndex().entries.length / (FREQUENCY_SMOOTHING + frequency),
+    ),
   };
 }
 

@@ -1,4 +1,4 @@
-// Home refers to this module when it mounts. The index and minisearch load with the first call.
+// Separate from searchIndex.ts, so that importing it does not load the index or minisearch.
 import { addPendingItems, isSearchIndexReady } from './searchIndex';
 
 const CHUNK_DURATION_MS = 5;

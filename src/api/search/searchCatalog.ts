@@ -1,5 +1,6 @@
 import type { ItemKind, ItemReference } from '../catalog';
 import { rankHits } from './rankHits';
+import type { IndexEntry } from './searchIndex';
 import { searchSymbols } from './searchSymbols';
 import { searchWords } from './searchWords';
 import { removeStopWords } from './terms';
@@ -7,6 +8,25 @@ import { removeStopWords } from './terms';
 const MAX_QUERY_LENGTH = 200;
 /** Too long for a product of symbols, as in "force = mass × acceleration". */
 const LONG_WORD = /[a-z]{5}/i;
+
+function findUnitEntry(text: string): IndexEntry | undefined {
+  const isUnit = (entry: IndexEntry): boolean => entry.reference.kind === 'unit';
+  return (
+    searchSymbols(text).find(isUnit) ??
+    rankHits(searchWords(text))
+      .slice(0, 1)
+      .map(hit => hit.entry)
+      .find(isUnit)
+  );
+}
+
+/** Returns the source unit of a query such as "km/h to m/s". */
+function searchConversion(text: string): IndexEntry[] {
+  const sides = text.split(' to ');
+  if (sides.length !== 2) return [];
+  const [source, target] = sides.map(findUnitEntry);
+  return source && target ? [source] : [];
+}
 
 /**
  * Returns the records that match `query`, best first: matches of a whole symbol or equation, then
@@ -20,7 +40,7 @@ export function searchCatalog(query: string, { kind }: { kind?: ItemKind } = {})
   const isEquation = hasEqualsSign && (symbolEntries.length > 0 || !LONG_WORD.test(text));
   const wordEntries = isEquation ? [] : rankHits(searchWords(text)).map(hit => hit.entry);
   const references = Array.from(
-    new Set(symbolEntries.concat(wordEntries)),
+    new Set([...searchConversion(text), ...symbolEntries, ...wordEntries]),
     entry => entry.reference,
   );
   return kind ? references.filter(reference => reference.kind === kind) : references;

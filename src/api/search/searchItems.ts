@@ -31,6 +31,7 @@ export interface SearchItem {
 }
 
 const BOOSTS = {
+  commonFormula: 1.2,
   greekLetter: 1.1,
   commonConstant: 1.05,
   body: 1.02,
@@ -56,7 +57,7 @@ function describeFormula(formula: Formula): SearchItem {
     details: formula.variables.map(({ meaning, symbol }) => `${meaning} ${symbol}`),
     context: [formula.topic, formula.subtopic, formula.explanation],
     equations: [formula.expression, ...equationKeywords],
-    boost: BOOSTS.formula,
+    boost: formula.isCommon ? BOOSTS.commonFormula : BOOSTS.formula,
   };
 }
 

@@ -1,4 +1,4 @@
-import { joinCompounds } from './correctSpelling';
+import { joinCompounds } from './joinCompounds';
 import { FIELDS } from './invertedIndex';
 import { matchBigram, matchWords, type TermMatches } from './matchTerm';
 import { createPhraseKey, getSearchIndex, type IndexEntry, listBigrams } from './searchIndex';
@@ -34,6 +34,9 @@ const BIGRAM_FACTOR = 0.35;
 const SPECIFICITY_BONUS = 0.7;
 const EXACT_NAME_FACTOR = 1.6;
 const EXACT_PHRASE_FACTOR = 1.4;
+/** A query that names one of these usually asks for a property of it: "mass of Mars". */
+const SUBJECT_KINDS = ['body', 'element'];
+const SUBJECT_FACTOR = 2.6;
 
 function addMatches(
   totals: Map<number, MatchTotal>,
@@ -49,7 +52,7 @@ function addMatches(
       nameMatchCount: 0,
       detailMatchCount: 0,
     };
-    total.score += factor * weight * matches.rarity;
+    total.score += factor * weight * matches.inverseDocumentFrequency;
     total.termMask |= termMask;
     if (fieldMask & nameField) total.nameMatchCount += 1;
     if (fieldMask & detailsField) total.detailMatchCount += 1;
@@ -70,6 +73,7 @@ function createHit(entry: IndexEntry, total: MatchTotal, { coverage, phraseKey }
   const isName = entry.nameKey === phraseKey;
   let phraseFactor = 1;
   if (isName && isComplete) phraseFactor = EXACT_NAME_FACTOR;
+  else if (isName && SUBJECT_KINDS.includes(entry.reference.kind)) phraseFactor = SUBJECT_FACTOR;
   else if (isName || entry.keywordKeys.includes(phraseKey)) phraseFactor = EXACT_PHRASE_FACTOR;
 
   // Favours the record that has little in its name or its variables beyond what the query says.

@@ -18,6 +18,8 @@ const SYNONYMS = new Map([
   ['feet', 'foot'],
   ['nuclei', 'nucleus'],
   ['radii', 'radius'],
+  ['micron', 'micrometre'],
+  ['amu', 'dalton'],
   ['avg', 'average'],
 ]);
 
@@ -32,7 +34,7 @@ const SPELLING_RULES: readonly (readonly [RegExp, string])[] = [
 ];
 const SPELLING_RULE_TRIGGER = /[rs]$|z/;
 
-function normaliseWord(word: string): string {
+function normalizeWord(word: string): string {
   if (!SPELLING_RULE_TRIGGER.test(word)) return SYNONYMS.get(word) ?? word;
   return SPELLING_RULES.reduce((term, rule) => term.replace(rule[0], rule[1]), word);
 }
@@ -48,13 +50,13 @@ function splitWords(text: string): string[] {
 export function listTerms(text: string): string[] {
   return splitWords(text)
     .filter(word => !STOP_WORDS.has(word))
-    .map(normaliseWord);
+    .map(normalizeWord);
 }
 
 /** As `listTerms`, but keeps a lone stop word, which may be a prefix: "for" of "force". */
 export function listQueryTerms(query: string): string[] {
   const words = splitWords(query);
-  return words.length === 1 ? words.map(normaliseWord) : listTerms(query);
+  return words.length === 1 ? words.map(normalizeWord) : listTerms(query);
 }
 
 /** Keeps the case and punctuation of the other words: "what is the value of G?" becomes "G". */

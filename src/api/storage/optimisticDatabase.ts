@@ -56,20 +56,20 @@ export function createOptimisticDatabase(database: Database, onChange: () => voi
     clearAll: () => enqueueWrite(() => EMPTY_COLLECTIONS, database.clearAll),
 
     writeChange(name, change) {
-      const memoisedChange = memoiseChange(change);
+      const memoizedChange = memoizeChange(change);
       return enqueueWrite(
         state => {
-          const outcome = memoisedChange(state[name], COLLECTION_RULES[name]);
+          const outcome = memoizedChange(state[name], COLLECTION_RULES[name]);
           return 'status' in outcome ? state : { ...state, [name]: outcome };
         },
-        () => database.writeChange(name, memoisedChange),
+        () => database.writeChange(name, memoizedChange),
       );
     },
   };
 }
 
 /** Makes a replay on the same collection return the same objects, so nothing renders twice. */
-function memoiseChange<Item>(change: Change<Item>): Change<Item> {
+function memoizeChange<Item>(change: Change<Item>): Change<Item> {
   let lastCall: { collection: Collection<Item>; outcome: ReturnType<Change<Item>> } | undefined;
   return (collection, rules) => {
     if (lastCall?.collection !== collection) {

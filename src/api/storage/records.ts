@@ -59,6 +59,8 @@ export const solverEntrySchema = v.object({
   input: v.string(),
   /** The device's separator when `input` was typed. Parse `input` with this one. */
   decimalSeparator: decimalSeparatorSchema,
+  /** Set for an equation whose roots were searched for in a range. */
+  searchRange: v.optional(v.object({ min: finiteNumberSchema, max: finiteNumberSchema })),
   resultText: v.string(),
   createdAt: timestampSchema,
 });

@@ -14,7 +14,7 @@ import {
   formatConstantValue,
   formatUncertainty,
   formatValueWithUncertainty,
-} from './formatConstant';
+} from '../../api/units';
 
 interface ConstantRowProps {
   constant: Constant;

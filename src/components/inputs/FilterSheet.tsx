@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { matchesFilter } from '../../api/search';
 import { GroupedList } from '../layout/GroupedList';
 import { NoSearchResults } from '../layout/NoSearchResults';
 import type { ListSection } from '../layout/sections';
 import { Sheet } from '../layout/Sheet';
-import { matchesFilter } from './matchesFilter';
 import { SearchField } from './SearchField';
 
 const MIN_FILTERED_ITEM_COUNT = 8;

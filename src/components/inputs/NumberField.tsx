@@ -4,6 +4,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import {
   formatNumber,
   parseNumber,
+  type AmbiguityReason,
   type InvalidNumberReason,
   type ParsedNumber,
 } from '../../api/numbers';
@@ -33,9 +34,14 @@ const INVALID_NUMBER_MESSAGES: Record<InvalidNumberReason, string> = {
   'too-long': 'This entry is too long',
 };
 
+const AMBIGUITY_MESSAGES: Record<AmbiguityReason, string> = {
+  separator: 'The separator could mark decimals or thousands.',
+  exponent: 'This could be a power of ten or a subtraction.',
+};
+
 function describeNumberError(parsed: ParsedNumber, isActive: boolean): string | undefined {
   if (parsed.status === 'ambiguous')
-    return 'The separator could mark decimals or thousands. Which do you mean?';
+    return `${AMBIGUITY_MESSAGES[parsed.reason]} Which do you mean?`;
   if (parsed.status !== 'invalid') return undefined;
   return parsed.reason === 'incomplete' && isActive
     ? undefined

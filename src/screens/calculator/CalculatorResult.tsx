@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { formatInlineName } from '../../api/calculator';
 import { getVariable } from '../../api/catalog';
 import { formatSymbol } from '../../api/expression';
 import { UnitSheet } from '../../components/inputs/UnitSheet';
@@ -7,7 +8,6 @@ import { createResultValue } from '../../components/math/resultValues';
 import { useNumberFormat } from '../../components/providers/useNumberFormat';
 import { hasUnitPicker, type CalculatorForm } from './calculatorForm';
 import type { Evaluation } from './evaluateCalculatorForm';
-import { getInlineMeaning } from './inlineMeaning';
 import { describeMissingResult, describeResultNote } from './messages';
 
 interface CalculatorResultProps {
@@ -48,7 +48,7 @@ export function CalculatorResult({
       />
       {isSheetOpen && (
         <UnitSheet
-          title={`Show ${getInlineMeaning(unknown)} in`}
+          title={`Show ${formatInlineName(unknown.meaning)} in`}
           unitIds={unknown.allowedUnits}
           selectedUnitId={unitId}
           values={roots}

@@ -21,8 +21,12 @@ import { SolutionSteps } from './SolutionSteps';
 
 export function CalculatorScreen({ route }: RootScreenProps<'Calculator'>): ReactElement {
   const format = useNumberFormat();
-  const calculation = useUserData(({ calculations }) =>
-    calculations.find(({ id }) => id === route.params?.calculationId),
+  const calculationId = route.params?.calculationId;
+  // Reading `calculations` validates every stored record, so only a reopened calculation does it.
+  const calculation = useUserData(userData =>
+    calculationId === undefined
+      ? undefined
+      : userData.calculations.find(({ id }) => id === calculationId),
   );
   const { form, updateForm, evaluation, selectFormula, selectUnknown } = useCalculatorForm(
     route.params?.formulaId,

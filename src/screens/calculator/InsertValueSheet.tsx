@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { formatInlineName } from '../../api/calculator';
 import { getUnit, type FormulaVariable, type Quantity } from '../../api/catalog';
 import { printSymbolText } from '../../api/expression';
 import type { NumberFormat } from '../../api/numbers';
@@ -9,7 +10,6 @@ import { ListRow } from '../../components/layout/ListRow';
 import { useCalculatorMemory } from '../../components/providers/CalculatorMemoryProvider';
 import { useUserData } from '../../components/providers/StoreProvider';
 import { useNumberFormat } from '../../components/providers/useNumberFormat';
-import { getInlineMeaning } from './inlineMeaning';
 import { listInsertableValues } from './insertableValues';
 
 function formatInputs(inputs: Record<string, Quantity>, format: NumberFormat): string {
@@ -34,7 +34,7 @@ export function InsertValueSheet({
   const calculations = useUserData(userData => userData.calculations);
   return (
     <FilterSheet
-      title={`Insert the ${getInlineMeaning(variable)}`}
+      title={`Insert the ${formatInlineName(variable.meaning)}`}
       sections={listInsertableValues(
         getUnit(variable.siUnit).category,
         recentResults.listResults(),

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { buildSolutionSteps, type SolutionStep } from '../../api/calculator';
+import { formatInlineName, buildSolutionSteps, type SolutionStep } from '../../api/calculator';
 import { getVariable, type Formula, type FormulaVariable } from '../../api/catalog';
 import { printSymbolLatex, printSymbolText } from '../../api/expression';
 import { Card } from '../../components/layout/Card';
@@ -9,7 +9,6 @@ import { MathView } from '../../components/math/MathView';
 import type { NumberFormat } from '../../api/numbers';
 import { useNumberFormat } from '../../components/providers/useNumberFormat';
 import type { Evaluation } from './evaluateCalculatorForm';
-import { getInlineMeaning } from './inlineMeaning';
 import { describeViolation } from './messages';
 
 function getHeading(
@@ -33,7 +32,7 @@ function getHeading(
       };
     case 'reject-roots':
       return {
-        text: `Rejected: ${getInlineMeaning(unknown)} can’t be ${describeViolation(step, format)}`,
+        text: `Rejected: ${formatInlineName(unknown.meaning)} can’t be ${describeViolation(step, format)}`,
       };
     case 'convert-result':
       return { text: 'Convert the result' };

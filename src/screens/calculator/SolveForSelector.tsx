@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { formatInlineName } from '../../api/calculator';
 import type { Formula } from '../../api/catalog';
 import { formatSymbol, splitSymbolMarkup } from '../../api/expression';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { AppText } from '../../components/theme/AppText';
 import { useTheme } from '../../components/theme/theme';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, spacing } from '../../components/theme/tokens';
-import { getInlineMeaning } from './inlineMeaning';
 
 /** Estimates in points, at font scale 1. */
 const CHARACTER_WIDTHS = { base: 15, subscript: 8, superscript: 8 };
@@ -37,7 +37,7 @@ export const SolveForSelector = memo(function SolveForSelector({
   const options = formula.variables.map(variable => ({
     value: variable.symbol,
     symbol: formatSymbol(variable.symbol),
-    label: `Solve for ${getInlineMeaning(variable)}`,
+    label: `Solve for ${formatInlineName(variable.meaning)}`,
   }));
 
   const symbolWidth = Math.max(...options.map(option => estimateSymbolWidth(option.symbol)));

@@ -1,4 +1,5 @@
 import { memo, useState, type ReactElement } from 'react';
+import { formatInlineName } from '../../api/calculator';
 import type { FormulaVariable } from '../../api/catalog';
 import { formatSymbol } from '../../api/expression';
 import { IconButton } from '../../components/controls/IconButton';
@@ -12,7 +13,6 @@ import {
 } from '../../components/providers/CalculatorMemoryProvider';
 import { hasUnitPicker, type CalculatorForm } from './calculatorForm';
 import { changeText, changeUnit, insertQuantity } from './formEdits';
-import { getInlineMeaning } from './inlineMeaning';
 import { InsertValueSheet } from './InsertValueSheet';
 
 interface VariableFieldProps {
@@ -31,7 +31,7 @@ export const VariableField = memo(function VariableField({
   const { symbol } = variable;
   const isActive = useForm().activeFieldId === symbol;
   const [openSheet, setOpenSheet] = useState<'unit' | 'insert'>();
-  const meaning = getInlineMeaning(variable);
+  const meaning = formatInlineName(variable.meaning);
   const unitLabel = `Unit for ${meaning}`;
 
   const { commitPendingResult } = useCalculatorMemory().recentResults;

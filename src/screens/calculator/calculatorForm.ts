@@ -1,11 +1,5 @@
-import { getDefaultUnitId, type FormulaRequest } from '../../api/calculator';
-import {
-  findUnit,
-  getUnit,
-  type Formula,
-  type FormulaVariable,
-  type Quantity,
-} from '../../api/catalog';
+import { getDefaultUnitId, isUnitOfVariable, type FormulaRequest } from '../../api/calculator';
+import { type Formula, type FormulaVariable, type Quantity } from '../../api/catalog';
 import type { DecimalSeparator } from '../../api/expression';
 import { formatFullNumber } from '../../api/numbers';
 import { convertUnit } from '../../api/units';
@@ -86,9 +80,10 @@ function fillFields(
   quantities: Record<string, Quantity | undefined>,
 ): CalculatorForm {
   const fields = { ...form.fields };
-  for (const { symbol, siUnit } of form.formula.variables) {
+  for (const variable of form.formula.variables) {
+    const { symbol } = variable;
     const quantity = quantities[symbol];
-    if (quantity && findUnit(quantity.unitId)?.category === getUnit(siUnit).category) {
+    if (quantity && isUnitOfVariable(quantity.unitId, variable)) {
       fields[symbol] = {
         text: formatFullNumber(quantity.value, form.decimalSeparator),
         unitId: quantity.unitId,

@@ -1,10 +1,15 @@
-import type { BoundViolation, InputError, RejectedRoot, SolvedFormula } from '../../api/calculator';
+import {
+  formatInlineName,
+  type BoundViolation,
+  type InputError,
+  type RejectedRoot,
+  type SolvedFormula,
+} from '../../api/calculator';
 import type { FormulaVariable } from '../../api/catalog';
 import type { NumberFormat } from '../../api/numbers';
 import { formatQuantity } from '../../api/units';
 import type { CalculatorForm } from './calculatorForm';
 import type { Evaluation } from './evaluateCalculatorForm';
-import { getInlineMeaning } from './inlineMeaning';
 
 /** A bound keeps its digits at a low setting, or −273.2 °C would be "less than −273 °C". */
 const BOUND_SIG_FIGS = 9;
@@ -38,7 +43,7 @@ export function describeMissingResult(
 ): string | undefined {
   if (blockingVariable) {
     const verb = form.fields[blockingVariable.symbol].text.trim() === '' ? 'Enter' : 'Check';
-    return `${verb} the ${getInlineMeaning(blockingVariable)} to see a result`;
+    return `${verb} the ${formatInlineName(blockingVariable.meaning)} to see a result`;
   }
   switch (result.status) {
     case 'undefined':

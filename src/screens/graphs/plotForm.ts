@@ -1,5 +1,5 @@
 import type { DecimalSeparator, ParseError } from '../../api/expression';
-import { formatFullNumber, parseNumber } from '../../api/numbers';
+import { formatFullNumber, parseNumberOrNaN } from '../../api/numbers';
 import {
   DEFAULT_SAMPLE_COUNT,
   MAX_SAMPLE_COUNT,
@@ -72,12 +72,6 @@ export function listInvalidFields(errors: PlotFormErrors): FieldId[] {
   return FIELD_IDS.filter(fieldId => errors[fieldId] !== undefined);
 }
 
-/** Returns NaN if `text` is not a number. */
-function readNumber(text: string, separator: DecimalSeparator): number {
-  const parsed = parseNumber(text, separator);
-  return parsed.status === 'ok' ? parsed.value : NaN;
-}
-
 function findCurveErrors(curve: Curve): PlotFormErrors {
   const errors: PlotFormErrors = {};
   if (Number.isNaN(curve.xMin)) errors.xMin = MISSING_NUMBER_MESSAGE;
@@ -101,9 +95,9 @@ export function evaluatePlotForm(
     expression,
     decimalSeparator:
       expression === storedPlot?.expression ? storedPlot.decimalSeparator : deviceSeparator,
-    xMin: readNumber(form.xMin, deviceSeparator),
-    xMax: readNumber(form.xMax, deviceSeparator),
-    samples: readNumber(form.samples, deviceSeparator),
+    xMin: parseNumberOrNaN(form.xMin, deviceSeparator),
+    xMax: parseNumberOrNaN(form.xMax, deviceSeparator),
+    samples: parseNumberOrNaN(form.samples, deviceSeparator),
   };
   const errors = findCurveErrors(curve);
   const validCurve = listInvalidFields(errors).length === 0 ? curve : undefined;

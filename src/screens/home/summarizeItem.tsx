@@ -13,7 +13,7 @@ import type { DecimalSeparator } from '../../api/expression';
 import { BodyPicture } from '../../components/catalog/BodyPicture';
 import { describeBody } from '../../components/catalog/describeBody';
 import { CATEGORY_APPEARANCES } from '../../components/catalog/elementCategories';
-import { formatConstantValue } from '../../components/catalog/formatConstant';
+import { formatConstantValue } from '../../api/units';
 import { Badge } from '../../components/layout/Badge';
 import { FormulaImage } from '../../components/math/FormulaImage';
 

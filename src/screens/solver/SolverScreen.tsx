@@ -6,6 +6,7 @@ import { SegmentedControl, type SegmentOption } from '../../components/controls/
 import { EQUATION_KEYS } from '../../components/inputs/ExpressionKeyRow';
 import { FormScreen } from '../../components/inputs/FormScreen';
 import { HeaderButton, ScreenHeader } from '../../components/layout/ScreenHeader';
+import { useDecimalSeparator } from '../../components/providers/DecimalSeparatorProvider';
 import { spacing } from '../../components/theme/tokens';
 import { ActiveFieldObserver } from './ActiveFieldObserver';
 import { EquationField } from './EquationField';
@@ -35,6 +36,7 @@ const MODE_OPTIONS: SegmentOption<SolverMode>[] = [
 
 export function SolverScreen(): ReactElement {
   const { form, evaluation, updateForm, updateFormAndMarkDirty, saveEntry } = useSolverForm();
+  const decimalSeparator = useDecimalSeparator();
   const [isEditing, setIsEditing] = useState(false);
   // As the key of the form, this closes the keyboard and scrolls to the top when an entry loads.
   const [loadCount, setLoadCount] = useState(0);
@@ -48,10 +50,10 @@ export function SolverScreen(): ReactElement {
 
   const selectInput = useCallback(
     (input: SolverInput) => {
-      updateForm(current => loadInput(current, input));
+      updateForm(current => loadInput(current, input, decimalSeparator));
       setLoadCount(count => count + 1);
     },
-    [updateForm],
+    [updateForm, decimalSeparator],
   );
 
   function selectMode(mode: SolverMode): void {

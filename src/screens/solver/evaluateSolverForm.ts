@@ -1,5 +1,5 @@
 import { printSymbolText, type DecimalSeparator } from '../../api/expression';
-import { formatNumber, parseNumber, type NumberFormat } from '../../api/numbers';
+import { formatNumber, parseNumberOrNaN, type NumberFormat } from '../../api/numbers';
 import {
   solveEquation,
   solveSystem,
@@ -32,15 +32,12 @@ export interface Evaluation {
   /** By row index. */
   errors: readonly (EquationError | undefined)[];
   range: 'unused' | 'valid' | 'invalid';
+  /** Set while `range` is valid. */
+  searchRange?: { min: number; max: number };
 }
 
 function createPrompt(message: string, errors: Evaluation['errors'] = []): Evaluation {
   return { outcome: { kind: 'prompt', message }, errors, range: 'unused' };
-}
-
-function parseBound(text: string, decimalSeparator: DecimalSeparator): number {
-  const parsed = parseNumber(text, decimalSeparator);
-  return parsed.status === 'ok' ? parsed.value : NaN;
 }
 
 function createEquationOutcome(
@@ -78,8 +75,9 @@ function createEquationEvaluation(
   format: NumberFormat,
 ): Evaluation {
   if (result.status !== 'invalid') {
-    const range = result.searchRange ? 'valid' : 'unused';
-    return { outcome: createEquationOutcome(result, format), errors: [], range };
+    const { searchRange } = result;
+    const range = searchRange ? 'valid' : 'unused';
+    return { outcome: createEquationOutcome(result, format), errors: [], range, searchRange };
   }
   if (result.reason === 'empty') return createPrompt('Enter an equation in one unknown');
   if (result.reason === 'invalid-range') {
@@ -139,8 +137,8 @@ export function evaluateSolverForm(form: SolverForm, format: NumberFormat): Eval
     return createSystemEvaluation(solveSystem(texts, { decimalSeparator }), texts, format);
   }
   const searchRange = {
-    min: parseBound(form.rangeTexts.min, format.decimalSeparator),
-    max: parseBound(form.rangeTexts.max, format.decimalSeparator),
+    min: parseNumberOrNaN(form.rangeTexts.min, format.decimalSeparator),
+    max: parseNumberOrNaN(form.rangeTexts.max, format.decimalSeparator),
   };
   return createEquationEvaluation(
     solveEquation(texts[0], { searchRange, decimalSeparator }),

@@ -1,8 +1,10 @@
+import type { DecimalSeparator } from '../../api/expression';
+import { formatFullNumber } from '../../api/numbers';
 import { DEFAULT_SEARCH_RANGE } from '../../api/solver';
 import type { SolverEntry } from '../../api/storage';
 
 export type SolverMode = SolverEntry['mode'];
-export type SolverInput = Pick<SolverEntry, 'mode' | 'input' | 'decimalSeparator'>;
+export type SolverInput = Pick<SolverEntry, 'mode' | 'input' | 'decimalSeparator' | 'searchRange'>;
 
 export const MIN_SYSTEM_SIZE = 2;
 
@@ -79,10 +81,15 @@ export function clearRows(form: SolverForm): SolverForm {
 
 export function loadInput(
   form: SolverForm,
-  { mode, input, decimalSeparator }: SolverInput,
+  { mode, input, decimalSeparator, searchRange = DEFAULT_SEARCH_RANGE }: SolverInput,
+  deviceSeparator: DecimalSeparator,
 ): SolverForm {
+  const rangeTexts = {
+    min: formatFullNumber(searchRange.min, deviceSeparator),
+    max: formatFullNumber(searchRange.max, deviceSeparator),
+  };
   return replaceDraft(
-    { ...form, mode, rangeTexts: EMPTY_FORM.rangeTexts },
+    { ...form, mode, rangeTexts },
     { rows: createRows(mode, input.split('\n')), decimalSeparator },
   );
 }

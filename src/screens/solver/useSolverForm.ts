@@ -32,7 +32,7 @@ export function useSolverForm(): SolverFormState {
   }, []);
 
   async function saveEntry(): Promise<void> {
-    const { outcome } = evaluation;
+    const { outcome, searchRange } = evaluation;
     if (!hasUnsavedEditRef.current || outcome.kind === 'prompt') return;
     hasUnsavedEditRef.current = false;
     const isSaved = await reportWrite(
@@ -40,6 +40,7 @@ export function useSolverForm(): SolverFormState {
         mode: form.mode,
         input: listEnteredTexts(form).join('\n'),
         decimalSeparator: form.drafts[form.mode].decimalSeparator ?? format.decimalSeparator,
+        searchRange,
         resultText: outcome.kind === 'values' ? outcome.summary : outcome.title,
       }),
     );

@@ -23,7 +23,7 @@ const SUBSCRIPT = String.raw`_(?:\{(?:[^{}]|\{[^{}]*\})*\}|${BASE}|\d)`;
 const SYMBOL = new RegExp(String.raw`(?:\\Delta ?)?(?:${BASE})'?(?:${SUBSCRIPT})?'?`, 'g');
 
 /** Removes the differences that do not show: optional braces and the position of a prime. */
-function normaliseSymbol(latex) {
+function normalizeSymbol(latex) {
   return latex.replace(/[{} ']/g, '') + (latex.includes("'") ? "'" : '');
 }
 
@@ -32,7 +32,7 @@ function listLatexSymbols(latex) {
     .replace(ENVIRONMENT_MARKUP, ' ')
     .replace(NON_SYMBOL_COMMAND, '()')
     .match(SYMBOL)
-    .map(normaliseSymbol);
+    .map(normalizeSymbol);
   return symbols.filter(symbol => symbol !== 'e');
 }
 
@@ -52,7 +52,7 @@ test('displayLatex has the symbols of expression, as the working prints them', (
   const differences = collectFaults(({ displayLatex, expression }) =>
     listDifferences(
       listLatexSymbols(displayLatex),
-      listEquationSymbols(expression).map(printSymbolLatex).map(normaliseSymbol),
+      listEquationSymbols(expression).map(printSymbolLatex).map(normalizeSymbol),
     ),
   );
   expect(differences).toEqual([]);

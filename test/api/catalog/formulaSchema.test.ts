@@ -34,6 +34,7 @@ const formulaSchema = v.strictObject({
   numericExpression: v.optional(equationSchema),
   displayLatex: textSchema,
   explanation: v.pipe(textSchema, v.endsWith('.')),
+  isCommon: v.optional(v.literal(true)),
   keywords: v.pipe(v.array(v.pipe(textSchema, v.regex(/^[^A-Z]+$/))), v.minLength(6)),
   variables: v.pipe(v.array(variableSchema), v.minLength(2)),
   relatedConstantIds: v.array(textSchema),

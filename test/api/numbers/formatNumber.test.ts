@@ -16,7 +16,7 @@ const finiteValues = fc.oneof(
 );
 
 describe('formatNumber', () => {
-  it.each([
+  test.each([
     [1.602176634e-19, 6, '1.60218e-19'],
     [0.1 + 0.2, 10, '0.3'],
     [120000, 6, '120000'],
@@ -30,7 +30,7 @@ describe('formatNumber', () => {
     expect(formatNumber(value, { sigFigs, decimalSeparator: '.' })).toBe(expected);
   });
 
-  it('prints text that parses back to within the rounding', () => {
+  test('prints text that parses back to within the rounding', () => {
     fc.assert(
       fc.property(
         finiteValues,
@@ -53,7 +53,7 @@ describe('formatNumber', () => {
 });
 
 describe('formatFullNumber', () => {
-  it.each([
+  test.each([
     [0.1 + 0.2, '0,30000000000000004'],
     [299792458, '299792458'],
     [6.02214076e23, '6,02214076e23'],
@@ -63,7 +63,7 @@ describe('formatFullNumber', () => {
 });
 
 describe('formatReferenceNumber', () => {
-  it.each([
+  test.each([
     ['6.67430e-11', '6.67430 × 10⁻¹¹'],
     ['1.0e+05', '1.0 × 10⁵'],
     [299792458, '299 792 458'],
@@ -75,7 +75,7 @@ describe('formatReferenceNumber', () => {
   });
 });
 
-it.each([formatFullNumber, formatReferenceNumber])(
+test.each([formatFullNumber, formatReferenceNumber])(
   '%p prints text that parses back exactly',
   format => {
     fc.assert(
@@ -89,5 +89,6 @@ it.each([formatFullNumber, formatReferenceNumber])(
 );
 
 describe('formatSuperscript', () => {
-  it('raises digits and signs', () => expect(formatSuperscript('-1234567890')).toBe('⁻¹²³⁴⁵⁶⁷⁸⁹⁰'));
+  test('raises digits and signs', () =>
+    expect(formatSuperscript('-1234567890')).toBe('⁻¹²³⁴⁵⁶⁷⁸⁹⁰'));
 });

@@ -44,26 +44,31 @@ const ARITHMETIC: [string, number][] = [
 ];
 
 describe('parseNumber', () => {
-  it.each(LITERALS)('reads the literal %s', (text, value) => {
+  test.each(LITERALS)('reads the literal %s', (text, value) => {
     expect(parseNumber(text, '.')).toEqual({ status: 'ok', value, isArithmetic: false });
   });
 
-  it.each(ARITHMETIC)('evaluates %s', (text, value) => {
+  test.each(ARITHMETIC)('evaluates %s', (text, value) => {
     expect(parseNumber(text, '.')).toEqual({ status: 'ok', value, isArithmetic: true });
   });
 
-  it.each(['', ' \u00a0'])('reads "%s" as empty', text => {
+  test.each(['', ' \u00a0'])('reads "%s" as empty', text => {
     expect(parseNumber(text, '.')).toEqual({ status: 'empty' });
   });
 
-  it.each([
+  test.each([
     ['1,500', '.', [1.5, 1500], ['1.5', '1500']],
     ['1.234', ',', [1.234, 1234], ['1,234', '1234']],
     ['-1,500', '.', [-1500, -1.5], ['-1500', '-1.5']],
     ['12,742×10^3', '.', [12742, 12742000], ['12.742×10^3', '12742×10^3']],
     ['1,500 + 2,250', '.', [3.75, 3750], ['1.5 + 2.25', '1500 + 2250']],
   ] as const)('offers both readings of %s', (text, separator, candidates, replacements) => {
-    expect(parseNumber(text, separator)).toEqual({ status: 'ambiguous', candidates, replacements });
+    expect(parseNumber(text, separator)).toEqual({
+      status: 'ambiguous',
+      reason: 'separator',
+      candidates,
+      replacements,
+    });
   });
 
   describe.each([
@@ -76,21 +81,21 @@ describe('parseNumber', () => {
     ['underflow', ['1e-999', '1e-200*1e-200']],
     ['undefined', ['1/0', '1/(1/0)', '√-1', 'tan(π/2)', '1/(0.1+0.2-0.3)']],
   ])('the reason %s', (reason, texts) => {
-    it.each(texts)('applies to %s', text => {
+    test.each(texts)('applies to %s', text => {
       expect(parseNumber(text, '.')).toEqual({ status: 'invalid', reason });
     });
   });
 
-  it.each([...LITERALS, ...ARITHMETIC])('reports no prefix of %s as not a number', text => {
+  test.each([...LITERALS, ...ARITHMETIC])('reports no prefix of %s as not a number', text => {
     const results = Array.from(text, (_, length) => parseNumber(text.slice(0, length), '.'));
     expect(results).not.toContainEqual({ status: 'invalid', reason: 'not-a-number' });
   });
 
-  it('refuses a megabyte', () => {
+  test('refuses a megabyte', () => {
     expect(parseNumber('1'.repeat(1e6), '.')).toEqual({ status: 'invalid', reason: 'too-long' });
   });
 
-  it('returns only finite values for any text', () => {
+  test('returns only finite values for any text', () => {
     const texts = fc.oneof(
       randomText,
       createExpressionText(['0', '2', '1,500', '1e300', '1e-300', 'π']),
@@ -111,4 +116,12 @@ test.each([
   ['6,022 × 10²³', '.', 6.022e23],
 ])('reads the separator in scientific notation as decimal: %s', (text, separator, value) => {
   expect(parseNumber(text, separator)).toMatchObject({ status: 'ok', value });
+});
+
+test.each([
+  ['2×10−6', { status: 'ambiguous', reason: 'exponent', candidates: [2e-6, 14] }],
+  ['6,674 * 10-11', { status: 'ambiguous', reason: 'exponent', candidates: [6.674e-11, 55.74] }],
+  ['2×10 − 6', { status: 'ok', value: 14 }],
+])('asks whether a minus directly after ×10 is an exponent: %s', (text, expected) => {
+  expect(parseNumber(text, '.')).toMatchObject(expected);
 });

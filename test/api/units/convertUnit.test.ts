@@ -32,23 +32,23 @@ describe('convertUnit', () => {
     [10, 'delta_degC', 18, 'delta_degF'],
     [1e300, 'Mpc', 1e303, 'kpc'],
   ])('%d %s and %d %s', (first, firstUnitId, second, secondUnitId) => {
-    it('converts forwards exactly', () =>
+    test('converts forwards exactly', () =>
       expect(getConvertedValue(first, firstUnitId, secondUnitId)).toBe(second));
-    it('converts backwards exactly', () =>
+    test('converts backwards exactly', () =>
       expect(getConvertedValue(second, secondUnitId, firstUnitId)).toBe(first));
   });
 
-  it('restores a typed value after conversion by a factor of many digits', () => {
+  test('restores a typed value after conversion by a factor of many digits', () => {
     const values = Array.from({ length: 1000 }, (_, index) => index / 100);
     const converted = values.map(value => getConvertedValue(value, 'kg*m/s', 'MeV/c'));
     expect(converted.map(value => getConvertedValue(value, 'MeV/c', 'kg*m/s'))).toEqual(values);
   });
 
-  it('returns the value unchanged for the same unit', () => {
+  test('returns the value unchanged for the same unit', () => {
     expect(getConvertedValue(0.1 + 0.2, 'degF', 'degF')).toBe(0.1 + 0.2);
   });
 
-  it.each([
+  test.each([
     [-273.150001, 'degC', 'degF', 'below-absolute-zero'],
     [-1e-20, 'K', 'K', 'below-absolute-zero'],
     [-300, 'delta_degC', 'delta_K', 'ok'],
@@ -58,11 +58,11 @@ describe('convertUnit', () => {
     expect(convertUnit(value, fromUnitId, toUnitId).status).toBe(status);
   });
 
-  it('throws for units of different categories', () => {
+  test('throws for units of different categories', () => {
     expect(() => convertUnit(1, 'J', 'N*m')).toThrow('differ in category');
   });
 
-  it('returns a typed value exactly after a round trip', () => {
+  test('returns a typed value exactly after a round trip', () => {
     fc.assert(
       fc.property(unitPairs, fc.integer({ min: 0, max: 9_999_999 }), ([source, target], digits) => {
         const converted = getConvertedValue(digits / 1000, source.id, target.id);
@@ -72,7 +72,7 @@ describe('convertUnit', () => {
     );
   });
 
-  it('keeps a full-precision value within rounding after a round trip', () => {
+  test('keeps a full-precision value within rounding after a round trip', () => {
     fc.assert(
       fc.property(
         fc.double({ min: 500, max: 1e30, noNaN: true }),

@@ -1,7 +1,7 @@
 import { formatQuantity } from '../../../src/api/units';
 
 describe('formatQuantity', () => {
-  it.each([
+  test.each([
     [5, 'm/s2', '5 m/s²'],
     [30, 'deg', '30°'],
     [2, 'arcsec', '2″'],

@@ -14,6 +14,7 @@ export const browseScenes: Scene[] = [
   { name: 'home-recent', query: 'sample', open: page => openTab(page, 'Home') },
   { name: 'home-search', open: page => typeQuery(page, 'mercury') },
   { name: 'home-search-formulas', open: page => typeQuery(page, 'planck') },
+  { name: 'home-search-tools', open: page => typeQuery(page, 'convert') },
   { name: 'home-no-matches', open: page => typeQuery(page, 'qqqqzz') },
   { name: 'formulas-list', query: 'sample', open: page => openTool(page, 'Formulas') },
   {

@@ -1,6 +1,7 @@
-import type { Constant } from '../../api/catalog';
-import type { DecimalSeparator } from '../../api/expression';
-import { formatReferenceNumber } from '../../api/numbers';
+import type { Constant } from '../catalog';
+import type { DecimalSeparator } from '../expression';
+import { formatReferenceNumber } from '../numbers';
+import { printUnitLatex } from './printUnitLatex';
 
 function appendUnit(numberText: string, { unit }: Constant): string {
   return unit === '' ? numberText : `${numberText} ${unit}`;
@@ -36,22 +37,13 @@ export function formatValueWithUncertainty(
   return appendUnit(`(${value} ${formatUncertainty(constant, separator)})`, constant);
 }
 
-function printUnitLatex(unit: string): string {
-  const latex = unit
-    .replace(/[⁻⁰¹²³⁴-⁹]+/g, script => `^{${script.normalize('NFKC').replace('−', '-')}}`)
-    .replace(/[₀-ₜ]+/g, script => `_{${script.normalize('NFKC')}}`)
-    .replace(/[· ]/g, '\\,')
-    .replace(/Ω/g, '\\Omega');
-  return `\\ \\mathrm{${latex}}`;
-}
-
-/** "G = 6.67430 \times 10^{-11}\ \mathrm{m^{3}/(kg\,s^{2})}" */
+/** "G = 6.67430 \times 10^{-11}\mathrm{\ m^{3}/(kg{\cdot}s^{2})}" */
 export function formatConstantLatex(constant: Constant, separator: DecimalSeparator): string {
   const { mantissa, exponent } = splitDigits(constant);
   return [
     `${constant.latex} = `,
     separator === ',' ? mantissa.replace('.', '{,}') : mantissa,
     exponent === 0 ? '' : ` \\times 10^{${exponent}}`,
-    constant.unit === '' ? '' : printUnitLatex(constant.unit),
+    constant.unit === '' ? '' : printUnitLatex(` ${constant.unit}`),
   ].join('');
 }

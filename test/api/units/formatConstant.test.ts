@@ -1,10 +1,7 @@
 import katex from 'katex';
-import { listConstants } from '../../src/api/catalog';
-import { parseNumber } from '../../src/api/numbers';
-import {
-  formatConstantLatex,
-  formatUncertainty,
-} from '../../src/components/catalog/formatConstant';
+import { listConstants } from '../../../src/api/catalog';
+import { parseNumber } from '../../../src/api/numbers';
+import { formatConstantLatex, formatUncertainty } from '../../../src/api/units';
 
 test('each printed uncertainty parses back to the stored uncertainty', () => {
   const mismatches = listConstants().filter(
