@@ -1,4 +1,4 @@
-import { getSpan, panViewport, scaleViewport } from '../../src/screens/graphs/viewport';
+import { getSpan, panViewport, scaleViewport } from '../../src/components/math/viewport';
 
 const VIEWPORT = { x: { min: 0, max: 8 }, y: { min: -2, max: 2 } };
 

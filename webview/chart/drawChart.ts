@@ -3,7 +3,7 @@ import { select } from 'd3-selection';
 import { line } from 'd3-shape';
 import type { PlotPoint } from '../../src/api/plot';
 import type { ChartPageData, Viewport } from '../../src/components/math/pageMessages';
-import { clampValue, containsValue, getSpan } from '../../src/screens/graphs/viewport';
+import { clampValue, containsValue, getSpan } from '../../src/components/math/viewport';
 import { setCssVariables } from '../setCssVariables';
 import { LABEL_MARGIN, PAGE_MARGIN, type AxisLabel, type ChartLayout } from './layout';
 

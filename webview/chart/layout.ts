@@ -1,6 +1,6 @@
 import type { AxisRange } from '../../src/api/plot';
 import type { ChartPageData } from '../../src/components/math/pageMessages';
-import { clampValue, getSpan } from '../../src/screens/graphs/viewport';
+import { clampValue, getSpan } from '../../src/components/math/viewport';
 import { listTicks, type Tick } from './ticks';
 
 interface LayoutOptions extends Pick<ChartPageData, 'viewport' | 'fontSize' | 'decimalSeparator'> {

@@ -1,7 +1,7 @@
 // Draws the points that the app sends. A gesture moves them at once and reports the new viewport,
 // and the app replies with the points of that viewport.
 import type { ChartPageData, ChartPageEvent } from '../../src/components/math/pageMessages';
-import { panViewport, scaleViewport } from '../../src/screens/graphs/viewport';
+import { panViewport, scaleViewport } from '../../src/components/math/viewport';
 import { connectToApp, postEvent } from '../bridge';
 import { container, createScales, drawChart } from './drawChart';
 import { listenForGestures, type GestureStep, type Pixel } from './gestures';

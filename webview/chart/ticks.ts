@@ -1,6 +1,6 @@
 import type { DecimalSeparator } from '../../src/api/expression';
 import type { AxisRange } from '../../src/api/plot';
-import { containsValue, getSpan } from '../../src/screens/graphs/viewport';
+import { containsValue, getSpan } from '../../src/components/math/viewport';
 
 export interface Tick {
   value: number;

@@ -17,7 +17,7 @@ import {
   type ChartState,
 } from './chartState';
 import { createMarker, describeChart, describeMarker } from './descriptions';
-import { containsValue } from './viewport';
+import { containsValue } from '../../components/math/viewport';
 
 /** As a fraction of the viewport. */
 const PAN_STEP = 0.5;

@@ -11,7 +11,7 @@ import { createChartState } from './chartState';
 import { ChartToolbar } from './ChartToolbar';
 import { describeValues, NO_REAL_POINT_MESSAGE } from './descriptions';
 import { isSameCurve, type Curve } from './plotForm';
-import { clampValue } from './viewport';
+import { clampValue } from '../../components/math/viewport';
 
 /** The height of the rest of the editor at the default text size. */
 const RESERVED_HEIGHT = 408;

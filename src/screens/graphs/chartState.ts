@@ -17,7 +17,7 @@ import {
   getSpan,
   panViewport,
   scaleViewport,
-} from './viewport';
+} from '../../components/math/viewport';
 
 /** `segments` and `yRange` are sampled over `viewport.x`. */
 export interface ChartState extends Pick<SampledPlot, 'segments' | 'yRange'> {

@@ -6,7 +6,7 @@ import { describeParseError } from '../../components/inputs/describeParseError';
 import type { ChartMarker } from '../../components/math/pageMessages';
 import type { ChartState } from './chartState';
 import { getDefaultTitle, type PlotFormErrors } from './plotForm';
-import { containsValue } from './viewport';
+import { containsValue } from '../../components/math/viewport';
 
 export const NO_REAL_POINT_MESSAGE = 'y has no real value in this range of x';
 

@@ -1,7 +1,7 @@
 import type { PlotPoint } from '../../api/plot';
 import { sampleCurve } from './chartState';
 import type { Curve } from './plotForm';
-import { clampValue, getSpan } from './viewport';
+import { clampValue, getSpan } from '../../components/math/viewport';
 
 /** A straight line, in points from the top left corner of the thumbnail. */
 export interface Stroke {

@@ -7,33 +7,18 @@ import {
   type Store,
 } from '../../../src/api/storage';
 import { createFakeRepository, type FakeRepository } from '../../fakes/repository';
+import * as fixtures from '../../fixtures/records';
 
 export const SAVED = { status: 'saved' };
 export const FAILED = { status: 'failed' };
 const TIMESTAMP = '2027-01-01T00:00:00.000Z';
 
 export function createCalculationDraft(title: string): CalculationDraft {
-  return {
-    title,
-    formulaId: 'newtons-second-law',
-    solveFor: 'a',
-    inputs: { F: { value: 10, unitId: 'N' }, m: { value: 2, unitId: 'kg' } },
-    result: 5,
-    results: [5],
-    resultUnitId: 'm/s2',
-  };
+  return fixtures.createCalculationDraft({ title });
 }
 
 export function createPlotDraft(title: string): PlotDraft {
-  return {
-    title,
-    expression: 'sin(x)',
-    decimalSeparator: '.',
-    xMin: 0,
-    xMax: 6.283,
-    samples: 400,
-    colour: 'blue',
-  };
+  return fixtures.createPlotDraft({ title });
 }
 
 export function createSolverDraft(input: string): SolverEntryDraft {

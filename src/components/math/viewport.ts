@@ -1,6 +1,6 @@
 // The chart page bundles this file too, so it imports only types.
 import type { AxisRange, PlotPoint } from '../../api/plot';
-import type { Viewport } from '../../components/math/pageMessages';
+import type { Viewport } from './pageMessages';
 
 /** The largest ratio between the span of a viewport and that of the initial one, in either order. */
 const MAX_ZOOM_RATIO = 1e6;
