@@ -1,4 +1,4 @@
-import { getEquation } from '../expression';
+import { type Expression, getEquation } from '../expression';
 import { createInput } from './estimate/arithmetic';
 import { createScope } from './estimate/estimateExpression';
 import { searchRoots } from './numeric/searchRoots';
@@ -20,7 +20,14 @@ import { executePlan } from './symbolic/executePlan';
 import { findKnownFailure } from './symbolic/failures';
 import { getPlan } from './symbolic/plan';
 import type { Branch, Candidate, Contradiction, Failure } from './symbolic/types';
-import { createResidual } from './tree';
+import {
+  containsSymbol,
+  createNumber,
+  createResidual,
+  createSymbol,
+  listOperands,
+  mapOperands,
+} from './tree';
 import type {
   EquationRequest,
   FailureStatus,
@@ -43,9 +50,14 @@ export interface Derivation {
   branches: readonly Branch[];
 }
 
-function createFailedSolution({ status, contradictions }: Failure): Solution {
-  const result: SolveResult = status === 'no-solution' ? { status, rejectedRoots: [] } : { status };
-  return { result, derivations: [], contradictions };
+function createFailedResult({ status, cause }: Failure): SolveResult {
+  if (status === 'no-solution') return { status, rejectedRoots: [] };
+  return status === 'undefined' ? { status, cause } : { status };
+}
+
+function createFailedSolution(failure: Failure): Solution {
+  const { contradictions } = failure;
+  return { result: createFailedResult(failure), derivations: [], contradictions };
 }
 
 function createResult(
@@ -98,15 +110,16 @@ function solveSymbolically(problem: Problem): Solution | undefined {
   const { candidates, failures } = outcome;
   const findFailure = (status: FailureStatus): Failure | undefined =>
     failures.find(failure => failure.status === status);
+  const rangeFailure = failures.find(({ cause }) => cause === 'out-of-range');
   const rootlessFailure =
-    candidates.length > 0 ? undefined : (findFailure('undefined') ?? failures[0]);
+    candidates.length > 0 ? undefined : (rangeFailure ?? findFailure('undefined') ?? failures[0]);
   const failure = findFailure('indeterminate') ?? rootlessFailure;
   if (failure) return createFailedSolution(failure);
 
   const derivations = listDerivations(candidates, problem);
   const roots = derivations.map(({ root }) => root);
   return {
-    result: createResult(roots, problem, 'symbolic', false),
+    result: createResult(roots, problem, 'symbolic', rangeFailure !== undefined),
     derivations,
     contradictions: [],
   };
@@ -119,6 +132,21 @@ function widenBounds(problem: Problem): Problem {
   return { ...problem, min: problem.min - margin, max: problem.max + margin };
 }
 
+/** `expression` with its smallest part that holds every `unknown` replaced by `unknown` itself. */
+function collapseUnknownPart(expression: Expression, unknown: string): Expression {
+  const operands = listOperands(expression).filter(operand => containsSymbol(operand, unknown));
+  if (operands.length > 1) return createSymbol(unknown);
+  return mapOperands(expression, operand => collapseUnknownPart(operand, unknown));
+}
+
+/** True if the outer operations alone rule out a root, as in sin(x·cos x) = 4. */
+function hasUnreachableTarget({ equation, unknown, values }: Problem): boolean {
+  const left = collapseUnknownPart(createResidual(equation), unknown);
+  const outerEquation = { left, right: createNumber(0) };
+  const outerProblem = { equation: outerEquation, unknown, values, min: -Infinity, max: Infinity };
+  return solveSymbolically(outerProblem)?.result.status === 'no-solution';
+}
+
 function solveNumerically(problem: Problem): Solution {
   const outcome = searchRoots(widenBounds(problem), [problem.min, problem.max]);
   if (outcome === 'indeterminate') {
@@ -126,6 +154,13 @@ function solveNumerically(problem: Problem): Solution {
   }
   const roots = outcome.roots.map(root => roundRoot(createInput(root), problem));
   const result = createResult(roots, problem, 'numeric', outcome.isTruncated);
+  if (result.status === 'no-solution' && !outcome.isComplete && !hasUnreachableTarget(problem)) {
+    return createFailedSolution({
+      status: 'undefined',
+      cause: 'search-truncated',
+      contradictions: [],
+    });
+  }
   return { result, derivations: [], contradictions: [] };
 }
 

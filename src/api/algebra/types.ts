@@ -18,6 +18,13 @@ export interface VariableRequest extends Omit<EquationRequest, 'equation'> {
 export type SolveMethod = 'symbolic' | 'numeric';
 export type FailureStatus = 'no-solution' | 'undefined' | 'indeterminate';
 
+/** Why an equation that may have a root has no result. */
+export type UndefinedCause =
+  /** A root, or a step towards it, overflows or underflows. */
+  | 'out-of-range'
+  /** The numeric search found no root, but did not cover the whole range. */
+  | 'search-truncated';
+
 export type SolveResult =
   | {
       status: 'solved';
@@ -32,7 +39,7 @@ export type SolveResult =
       isTruncated: boolean;
     }
   | { status: 'no-solution'; rejectedRoots: number[] }
-  | { status: 'undefined' }
+  | { status: 'undefined'; cause?: UndefinedCause }
   | { status: 'indeterminate' };
 
 /** An `EquationRequest` with its defaults applied. A missing bound is an infinity. */

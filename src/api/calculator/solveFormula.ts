@@ -46,7 +46,9 @@ export function solveFormula(formula: Formula, request: FormulaRequest): Formula
   const equation = selectEquation(formula, solveFor);
   const { min, max } = getRootBounds(variable);
   const result = solveParsedEquation({ equation, unknown: solveFor, values, min, max });
-  if (result.status === 'undefined' || result.status === 'indeterminate') return result;
+  if (result.status === 'undefined' || result.status === 'indeterminate') {
+    return { status: result.status };
+  }
   const rejectedRoots = describeRejectedRoots(result.rejectedRoots, variable, resultUnitId);
   if (result.status === 'no-solution') return { status: 'no-solution', rejectedRoots };
 

@@ -23,10 +23,14 @@ export function getDefaultUnitId(variable: FormulaVariable): string {
   return variable.defaultUnitId ?? (isAngle ? 'deg' : variable.siUnit);
 }
 
-/** Unlike `convertUnit`, converts a temperature below 0 K, which a rejected root can be. */
+/**
+ * Unlike `convertUnit`, converts a temperature below 0 K, which a rejected root can be. Returns NaN
+ * if the result overflows or underflows.
+ */
 export function convertValue(value: number, fromUnitId: string, toUnitId: string): number {
   const conversion = convertUnit(value, fromUnitId, toUnitId);
   if (conversion.status === 'ok') return conversion.value;
+  if (conversion.status === 'overflow') return NaN;
   const [source, target] = [fromUnitId, toUnitId].map(getUnit);
   const baseValue = value * source.factorToBase + source.offsetToBase;
   return (baseValue - target.offsetToBase) / target.factorToBase;

@@ -29,6 +29,7 @@ function evaluateBinary(expression: Extract<Expression, { type: 'binary' }>): Ar
   if (left.status !== 'ok') return left;
 
   const { operator } = expression;
+  if (operator === '^' && left.value === 0 && right.value === 0) return UNDEFINED;
   const raiseBase = operator === '^' ? findOddRootPower(expression.right) : undefined;
   const value = raiseBase
     ? raiseBase(left.value)

@@ -2,6 +2,7 @@ import type { ParseErrorCause } from './parseError';
 import type { AllowedSymbols } from './parseOptions';
 import { normalizeSuperscript, SUPERSCRIPT_INTEGER } from './scriptCharacters';
 import { matchAt } from './sourceText';
+import type { Leaf } from './tokens';
 import type { DecimalSeparator } from './types';
 
 interface NumberContext {
@@ -13,7 +14,10 @@ interface NumberContext {
   isExponent: boolean;
 }
 
-type ScannedNumber = { end: number } & ({ value: number } | { cause: ParseErrorCause });
+type ScannedNumber = { end: number } & ({ leaf: Leaf } | { cause: ParseErrorCause });
+
+/** A double preserves every decimal of up to this many significant digits. */
+const MAX_EXACT_DIGIT_COUNT = 15;
 
 const MANTISSA = /(?:[\d.]|,(?=\d| *$))+/y;
 const COMMALESS_MANTISSA = /[\d.]+/y;
@@ -78,15 +82,18 @@ export function scanNumber(text: string, start: number, context: NumberContext):
   const decimal = normalizeMantissa(mantissa);
   if (decimal === undefined) return { end, cause: { reason: 'malformed-number' } };
 
-  const value = Number(`${decimal}e${exponent}`);
+  const literal = `${decimal}e${exponent}`;
+  const value = Number(literal);
   if (value === Infinity) return { end, cause: { reason: 'overflow' } };
   if (value === 0 && /[1-9]/.test(decimal)) return { end, cause: { reason: 'underflow' } };
 
+  const isRounded = value !== 0 && decimal.replace('.', '').length > MAX_EXACT_DIGIT_COUNT;
+  const leaf: Leaf = isRounded ? { type: 'number', value, literal } : { type: 'number', value };
   const match = TWO_READINGS.exec(mantissa);
-  if (!match || match[2] === context.decimalSeparator) return { end, value };
+  if (!match || match[2] === context.decimalSeparator) return { end, leaf };
   const [, integer, , fraction] = match;
   const isScientificNotation = integer.length === 1 && end > mantissaEnd;
-  if (isScientificNotation) return { end, value };
+  if (isScientificNotation) return { end, leaf };
   const groupedValue = Number(`${integer}${fraction}e${exponent}`);
   if (groupedValue === Infinity) return { end, cause: { reason: 'overflow' } };
   const suffix = text.slice(mantissaEnd, end).replace('**', '^').replace('*', '×');

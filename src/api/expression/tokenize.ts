@@ -72,7 +72,7 @@ function readNumber(lexer: Lexer): Token {
   });
   const span = consumeSpan(lexer, scanned.end - lexer.index);
   if ('cause' in scanned) throw new ParseException(scanned.cause, span);
-  return { kind: 'leaf', leaf: { type: 'number', value: scanned.value }, span };
+  return { kind: 'leaf', leaf: scanned.leaf, span };
 }
 
 function readPunctuation(lexer: Lexer, character: string): Token {

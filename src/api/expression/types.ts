@@ -18,7 +18,8 @@ export type DecimalSeparator = '.' | ',';
 
 /** An immutable syntax tree. The parser reads `pow(a, b)` as the binary operator `^`. */
 export type Expression =
-  | { type: 'number'; value: number }
+  /** `literal` is the exact value, as `1.5e3`, of a number typed with more digits than `value` holds. */
+  | { type: 'number'; value: number; literal?: string }
   | { type: 'constant'; name: 'pi' | 'e' }
   | { type: 'symbol'; name: string }
   | { type: 'negation'; operand: Expression }

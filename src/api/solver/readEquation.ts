@@ -6,15 +6,12 @@ import {
   parseEquation,
   type ParseError,
 } from '../expression';
-import { type Decimal, readLongLiterals } from './exact/decimals';
 
 export interface TypedEquation {
   status: 'ok';
   equation: Equation;
   /** The left side minus the right side. */
   residual: Expression;
-  /** The typed value of each number node that has more digits than a double holds. */
-  longLiterals: ReadonlyMap<Expression, Decimal>;
 }
 
 /** Gives the spellings of one unknown (`I1`, `I_1`, `I₁`) the name that appeared first. */
@@ -53,6 +50,5 @@ export function readEquation(
   const left = unifyUnknowns(parsed.equation.left, unknowns);
   const right = unifyUnknowns(parsed.equation.right, unknowns);
   const residual: Expression = { type: 'binary', operator: '-', left, right };
-  const longLiterals = readLongLiterals(text, residual);
-  return { status: 'ok', equation: { left, right }, residual, longLiterals };
+  return { status: 'ok', equation: { left, right }, residual };
 }

@@ -9,10 +9,15 @@ import {
   hasSingleFirstPower,
   isRationalInUnknowns,
 } from './structure';
-import type { EquationOutcome, EquationResult, SearchRange } from './types';
+import type { EquationError, EquationOutcome, EquationResult, SearchRange } from './types';
 
 export const DEFAULT_SEARCH_RANGE: SearchRange = { min: -10, max: 10 };
+/** Arbitrary values of the unknown, used to test whether `residual` is defined anywhere. */
 const PROBE_POINTS = [-3.7e9, -37, -0.37, 0.37, 37, 3.7e9];
+const REFUSAL_REASONS = {
+  'out-of-range': 'result-out-of-range',
+  'search-truncated': 'too-many-digits',
+} as const;
 
 interface EquationOptions {
   /** Applies only if the unknown is inside sin, cos or tan. */
@@ -24,7 +29,7 @@ function findRealRoots(
   { equation, residual }: TypedEquation,
   unknown: string,
   searchRange?: SearchRange,
-): EquationOutcome {
+): EquationOutcome | EquationError {
   const result = solveParsedEquation({ equation, unknown, ...searchRange });
   switch (result.status) {
     case 'solved': {
@@ -34,6 +39,8 @@ function findRealRoots(
     case 'no-solution':
       return { status: 'no-solution', reason: 'no-real-root' };
     case 'undefined': {
+      if (result.cause)
+        return { status: 'invalid', reason: REFUSAL_REASONS[result.cause], position: 1 };
       // The division by zero may be in the rearrangement only, as it is for 0·eˣ = 1.
       const values = PROBE_POINTS.map(compileExpression(residual, unknown));
       return {
@@ -54,7 +61,15 @@ function findIsolatedRoot(equation: TypedEquation, unknown: string): EquationOut
   const { residual } = equation;
   if (!hasIrrationalNode(residual) || !hasSingleFirstPower(residual)) return undefined;
   const outcome = findRealRoots(equation, unknown);
-  return outcome.status === 'solved' ? outcome : undefined;
+  // A root of 0 may be an underflow, which exact arithmetic detects.
+  return outcome.status === 'solved' && outcome.roots[0].real !== 0 ? outcome : undefined;
+}
+
+function addContext(
+  outcome: EquationOutcome | EquationError,
+  context: { unknown: string; searchRange?: SearchRange },
+): EquationResult {
+  return outcome.status === 'invalid' ? outcome : { ...outcome, ...context };
 }
 
 /**
@@ -81,11 +96,12 @@ export function solveEquation(
   if (hasPeriodicUnknown(equation.residual)) {
     const width = searchRange.max - searchRange.min;
     return width > 0 && Number.isFinite(width)
-      ? { ...findRealRoots(equation, unknown, searchRange), unknown, searchRange }
+      ? addContext(findRealRoots(equation, unknown, searchRange), { unknown, searchRange })
       : { status: 'invalid', reason: 'invalid-range', position: 1 };
   }
-  if (!isRationalInUnknowns(equation.residual))
-    return { ...findRealRoots(equation, unknown), unknown };
+  if (!isRationalInUnknowns(equation.residual)) {
+    return addContext(findRealRoots(equation, unknown), { unknown });
+  }
 
   const outcome =
     findIsolatedRoot(equation, unknown) ?? catchRefusal(() => solveRationalEquation(equation));

@@ -77,3 +77,8 @@ test.each([
 ])('the acceleration of zero mass under %s is %s', (F, status) => {
   expect(solveById('newtons-second-law', 'a', 'm/s2', { F, m: '0 kg' })).toEqual({ status });
 });
+
+test('a root that underflows in the result unit is undefined', () => {
+  const result = solveById('newtons-second-law', 'm', 'M_sun', { F: '1e-300 N', a: '1 m/s2' });
+  expect(result).toEqual({ status: 'undefined' });
+});

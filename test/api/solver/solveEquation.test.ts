@@ -29,6 +29,10 @@ describe('rational coefficients', () => {
     ['(x - 1)(x - 1.00000000000001) = 0', [1, 1.00000000000001]],
     ['x^2 = 2', [-SQRT2, SQRT2]],
     ['x + 1 = 1.00000000000000000001', [1e-20]],
+    ['x1 = 1.00000000000000000001 - 1', [1e-20]],
+    ['x² = 2.00000000000000000001 - 2', [-1e-10, 1e-10]],
+    ['x = 10 000 000 000 000 001 - 10 000 000 000 000 000', [1]],
+    ['x^2 - x + x^0 = 1', [0, 1]],
     ['x^21 + x = x^21 + 3', [3]],
     ['(x^2 - 1)/(x - 1) = 0', [-1]],
     ['(x - 1)^3 (x - 2)/(x - 1) = 0', [2]],
@@ -95,6 +99,9 @@ describe('other equations', () => {
     ['sqrt(x + 2) = x', [2]],
     ['2e^x = 6', [Math.log(3)]],
     ['abs(x - 3) = 2', [1, 5]],
+    ['0.5x/x/x = cos((x - x)/1.6e-19) + sqrt(2)', [0.5 / (1 + SQRT2)]],
+    ['atan(1.6e-19 + x - x)/x^3 = 1', [Math.cbrt(1.6e-19)]],
+    ['ln(x)^(2 + 1.6e-19) = 1', [Math.E]],
     ['sin(x) = 1', [-1.5 * PI, PI / 2, 2.5 * PI]],
   ])('%s has the real roots %j', (input, expected) => {
     const expectedRoots = expected.map(real => createRoot(real));
@@ -123,6 +130,22 @@ describe('other equations', () => {
     expect(solveEquation('sin(x) = 1', { searchRange }).reason).toBe('invalid-range');
   });
 
+  test('does not report that an unfinished search has no solution', () => {
+    expect(solveEquation('pi/sin(3e8/x*cos(x)) = 4').status).not.toBe('no-solution');
+  });
+
+  test('lists no root beside a pole', () => {
+    const result = solveEquation('x/sin(6(x*x)) = 2');
+    expect(result.roots.filter(root => Math.abs(root.real) > 2)).toEqual([]);
+  });
+
+  test('sets isTruncated if another root overflows', () => {
+    expect(solveEquation('abs(ln(x) - 500) = 500')).toMatchObject({
+      roots: [createRoot(1)],
+      isTruncated: true,
+    });
+  });
+
   test('truncates the list at 20 roots', () => {
     expect(solveEquation('sin(50x) = 0')).toMatchObject({
       roots: { length: 20 },
@@ -139,7 +162,13 @@ test.each([
   ['e^x = -1', 'no-real-root'],
   ['0x = pi', 'no-root'],
   ['0e^x = 1', 'no-real-root'],
+  ['pi/sin(3e8/x*cos(x)) = atan(1)', 'no-real-root'],
+  ['tan(-x^x) - acos(x) = x^x', 'no-real-root'],
+  ['1 - x + asin(1.6e-19x) = acos(atan(3/x)) + 9 - x', 'no-real-root'],
+  ['ln(sin(x)) = 1000', 'no-real-root'],
+  ['ln(-x^2) = 1000', 'no-real-root'],
   ['x/0 = 1', 'undefined'],
+  ['x = 0^0', 'undefined'],
   ['x^2 = sqrt(-1)', 'undefined'],
   ['x^2/(sqrt(2)^2 - 2) = 1', 'undefined'],
 ])('%s has no solution: %s', (input, reason) => {
@@ -176,6 +205,12 @@ describe('invalid input', () => {
     ['1e-300x = 1e300', 'result-out-of-range'],
     ['1e-300x = 1e300pi', 'result-out-of-range'],
     ['1e300x = 1e-300', 'result-out-of-range'],
+    ['ln(x) = 1000', 'result-out-of-range'],
+    ['ln(x) = -1000', 'result-out-of-range'],
+    ['ln(1/x) = -1000', 'result-out-of-range'],
+    ['sqrt(x) = 1e-200', 'result-out-of-range'],
+    ['x^1.6e-19 = 0.5', 'result-out-of-range'],
+    ['sin(3e8x) = x - 5', 'too-many-digits'],
     ['constructor = 1', 'unknown-word'],
     ['__proto__ = 1', 'unexpected-character'],
   ])('refuses %s: %s', (input, reason) => {

@@ -28,6 +28,12 @@ const OPERATOR_ESTIMATORS: Record<BinaryOperator, (left: Estimate, right: Estima
   '^': estimatePower,
 };
 
+/** `low` is π − `Math.PI`, which a root millions of periods from 0 needs. */
+const CONSTANT_ESTIMATES = {
+  pi: { ...createInput(Math.PI), low: 1.2246467991473532e-16 },
+  e: createInput(Math.E),
+};
+
 export function createScope(values: SymbolValues): Scope {
   return symbol => {
     const value = values[symbol];
@@ -59,7 +65,7 @@ export function estimateExpression(expression: Expression, scope: Scope): Estima
     case 'number':
       return (Number.isSafeInteger(expression.value) ? createExact : createInput)(expression.value);
     case 'constant':
-      return createInput(expression.name === 'pi' ? Math.PI : Math.E);
+      return CONSTANT_ESTIMATES[expression.name];
     case 'symbol':
       return scope(expression.name);
     case 'negation':

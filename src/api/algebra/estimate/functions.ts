@@ -105,9 +105,9 @@ export const FUNCTION_ESTIMATORS: Record<FunctionName, (argument: Estimate) => E
   sin: estimateSine,
   cos: estimateCosine,
   tan: angle => divideEstimates(estimateSine(angle), estimateCosine(angle)),
-  asin: ratio => estimateAngle(ratio, 'asin'),
+  asin: ratio => (ratio === UNDERFLOW ? ratio : estimateAngle(ratio, 'asin')),
   acos: ratio => estimateAngle(ratio, 'acos'),
-  atan: estimateArctangent,
+  atan: ratio => (ratio === UNDERFLOW ? ratio : estimateArctangent(ratio)),
   exp: estimateExponential,
   ln: argument => estimateLogarithm(argument, Math.log, 1),
   log: argument => estimateLogarithm(argument, Math.log10, Math.LOG10E),
@@ -125,14 +125,15 @@ function estimateIntegerPower(base: Estimate, exponent: number): Estimate {
 /** A negative `base` needs an integer `exponent`. */
 export function estimatePower(base: Estimate, exponent: Estimate): Estimate {
   if (base.value === 0 && exponent.value <= 0) return UNDEFINED;
-  const isInteger = Number.isInteger(exponent.value);
-  if (exponent.error < MAX_ROUNDING_TOLERANCE) {
+  const isInteger = Number.isInteger(exponent.value) && abs(exponent.low % 1) <= exponent.error;
+  const isPrecise = exponent.error < MAX_ROUNDING_TOLERANCE;
+  if (isPrecise) {
     if (exponent.value === 0.5) return estimateSquareRoot(base);
     if (isInteger && abs(exponent.value) <= MAX_MULTIPLIED_EXPONENT) {
       return estimateIntegerPower(base, exponent.value);
     }
   }
-  if (base.value < 0 && !isInteger) return NOT_REAL;
+  if (base.value < 0 && !(isInteger && isPrecise)) return NOT_REAL;
   if (base.value === 0) {
     return base === UNDERFLOW ? base : createEstimate(0, 0, base.error ** exponent.value);
   }

@@ -1,6 +1,6 @@
 import { type Equation, type Expression, memoize } from '../../expression';
 import { isWithinBounds, MAX_ROOT_COUNT, sortDistinct, takeByMagnitude } from '../selectRoots';
-import { executePlan } from '../symbolic/executePlan';
+import { executePlan, MAX_BRANCH_COUNT } from '../symbolic/executePlan';
 import { createPlan, type Plan } from '../symbolic/plan';
 import {
   containsSymbol,
@@ -12,6 +12,7 @@ import {
   serializeExpression,
 } from '../tree';
 import type { Problem } from '../types';
+import type { WorkBudget } from './budget';
 import { createGrid } from './grid';
 import { compileResidual } from './residual';
 import { listRoots, scanGrid } from './scan';
@@ -20,6 +21,10 @@ const MAX_CONDITION_COUNT = 8;
 export const MAX_BREAKPOINT_COUNT = MAX_ROOT_COUNT + 4;
 const MAX_CACHED_EQUATIONS = 4;
 const MAX_CACHED_UNKNOWNS = 4;
+/** The work of following one branch of a plan. */
+const BRANCH_WORK = 200;
+/** The work of creating and sorting one grid. */
+const GRID_WORK = 5000;
 
 interface Condition {
   equation: Equation;
@@ -82,24 +87,36 @@ const getConditionPlanner = memoize((equation: Equation) => {
   );
 }, MAX_CACHED_EQUATIONS);
 
-function findSymbolicRoots({ equation, plan }: Condition, problem: Problem): number[] | undefined {
-  const outcome = plan && executePlan(plan, { ...problem, equation });
+function findSymbolicRoots(
+  { equation, plan }: Condition,
+  problem: Problem,
+  budget: WorkBudget,
+): number[] | undefined {
+  if (!plan) return undefined;
+  const outcome = executePlan(plan, { ...problem, equation });
+  const branchCount = outcome
+    ? outcome.candidates.length + outcome.failures.length
+    : MAX_BRANCH_COUNT;
+  budget.remainingWork -= BRANCH_WORK * branchCount;
   return outcome?.candidates.map(({ root }) => root.value);
 }
 
-function findScannedRoots({ equation }: Condition, problem: Problem): number[] {
-  return listRoots(scanGrid(compileResidual({ ...problem, equation }), createGrid(problem, [])));
+function findScannedRoots({ equation }: Condition, problem: Problem, budget: WorkBudget): number[] {
+  budget.remainingWork -= GRID_WORK;
+  const residual = compileResidual({ ...problem, equation }, budget);
+  return listRoots(scanGrid(residual, createGrid(problem, [])));
 }
 
 /** The points within the bounds where the residual can change abruptly. */
-export function findBreakpoints(problem: Problem): number[] {
+export function findBreakpoints(problem: Problem, budget: WorkBudget): number[] {
   const { equation, unknown } = problem;
   const { singularConditions, zeroFactorConditions } = getConditionPlanner(equation)(unknown);
   const singularities = singularConditions.flatMap(
-    condition => findSymbolicRoots(condition, problem) ?? findScannedRoots(condition, problem),
+    condition =>
+      findSymbolicRoots(condition, problem, budget) ?? findScannedRoots(condition, problem, budget),
   );
   const factorZeros = zeroFactorConditions.flatMap(
-    condition => findSymbolicRoots(condition, problem) ?? [],
+    condition => findSymbolicRoots(condition, problem, budget) ?? [],
   );
   const points = [...singularities, ...factorZeros].filter(point => isWithinBounds(point, problem));
   return takeByMagnitude(sortDistinct(points), MAX_BREAKPOINT_COUNT, 'nearest');

@@ -52,21 +52,23 @@ function listPhaseChanges(
 function partitionGrid(
   phases: readonly RealFunction[],
   points: readonly number[],
-): { smoothSegments: number[][]; oscillatingCells: Cell[] } {
+): { smoothSegments: number[][]; oscillatingCells: Cell[]; unresolvedCells: Cell[] } {
   const phaseChanges = listPhaseChanges(phases, points);
   const smoothSegments: number[][] = [];
   const oscillatingCells: Cell[] = [];
+  const unresolvedCells: Cell[] = [];
   let segmentStart = 0;
   for (let index = 0; index < points.length; index += 1) {
     const phaseChange = index < phaseChanges.length ? phaseChanges[index] : Infinity;
     if (phaseChange <= MAX_PHASE_STEP) continue;
     if (index > segmentStart) smoothSegments.push(points.slice(segmentStart, index + 1));
-    if (phaseChange < Infinity) {
-      oscillatingCells.push({ start: points[index], end: points[index + 1], phaseChange });
+    if (index < phaseChanges.length) {
+      const cells = phaseChange < Infinity ? oscillatingCells : unresolvedCells;
+      cells.push({ start: points[index], end: points[index + 1], phaseChange });
     }
     segmentStart = index + 1;
   }
-  return { smoothSegments, oscillatingCells };
+  return { smoothSegments, oscillatingCells, unresolvedCells };
 }
 
 /** A uniform grid with one more point beyond each end, so that a root on an end is bracketed. */
@@ -90,7 +92,11 @@ export function scanOscillatingGrid(
 ): ScanOutcome {
   const { unknown, values } = problem;
   const phases = listPhases(problem).map(phase => compileExpression(phase, unknown, values));
-  const { smoothSegments, oscillatingCells: pendingCells } = partitionGrid(phases, points);
+  const {
+    smoothSegments,
+    oscillatingCells: pendingCells,
+    unresolvedCells,
+  } = partitionGrid(phases, points);
   const features = smoothSegments.flatMap(segment => scanGrid(residual, segment));
 
   const direction = hasRootsAccumulatingAtZero(problem) ? -1 : 1;
@@ -106,11 +112,23 @@ export function scanOscillatingGrid(
   function scanCell(cell: Cell): Feature[] {
     const grid = createCellGrid(cell);
     if (hasOmittedBreakpoints && grid.some(point => Number.isFinite(residual.evaluate(point)))) {
-      const breakpoints = findBreakpoints({ ...problem, min: cell.start, max: cell.end });
+      const breakpoints = findBreakpoints(
+        { ...problem, min: cell.start, max: cell.end },
+        residual.budget,
+      );
       grid.push(...breakpoints.flatMap(createCluster));
     }
     const boundedGrid = sortDistinct(grid).filter(point => isWithinBounds(point, problem));
     return scanGrid(residual, boundedGrid);
+  }
+
+  function hasEndInDomain({ start, end }: Cell): boolean {
+    return [start, end].map(residual.evaluate).some(Number.isFinite);
+  }
+
+  function hasSignChange({ start, end }: Cell): boolean {
+    const ratio = residual.evaluate(start) / residual.evaluate(end);
+    return ratio < 0 && Number.isFinite(ratio);
   }
 
   function hasEnoughRootsBefore(cell: Cell): boolean {
@@ -122,8 +140,10 @@ export function scanOscillatingGrid(
   pendingCells.sort((left, right) => getCellRank(left) - getCellRank(right));
   for (let cellCount = 0; cellCount < MAX_CELL_COUNT; cellCount += 1) {
     const cell = pendingCells.shift();
-    if (!cell) return { features, isComplete: true };
-    if (hasEnoughRootsBefore(cell)) break;
+    if (!cell) return { features, isComplete: !unresolvedCells.some(hasSignChange) };
+    if (residual.budget.remainingWork <= 0 || hasEnoughRootsBefore(cell)) {
+      return { features, isComplete: false };
+    }
 
     const { start, end, phaseChange } = cell;
     if (phaseChange === Infinity || residual.excludesRoot(start, end)) continue;
@@ -134,5 +154,5 @@ export function scanOscillatingGrid(
       enqueueCell((start + end) / 2, end);
     }
   }
-  return { features, isComplete: false };
+  return { features, isComplete: !pendingCells.some(hasEndInDomain) };
 }

@@ -1,5 +1,5 @@
 import { compileExpression, type Expression, type RealFunction } from '../../expression';
-import { createInput, UNDERFLOW } from '../estimate/arithmetic';
+import { createExact, createInput, type Estimate, UNDERFLOW } from '../estimate/arithmetic';
 import { compileEstimator, createScope } from '../estimate/estimateExpression';
 import {
   containsSymbol,
@@ -10,6 +10,7 @@ import {
   listNodes,
 } from '../tree';
 import type { Problem } from '../types';
+import type { WorkBudget } from './budget';
 
 const { abs } = Math;
 
@@ -22,11 +23,16 @@ const CONVERGENCE_RATIO = 1e-6;
 /** The relative distance at which the surroundings of a root are tested. */
 const NEIGHBOURHOOD_RADIUS = 0.01;
 
+/** The work of one node in double-double arithmetic. */
+const ESTIMATE_WORK = 10;
+
 /** `undefined` includes a point where the equation overflows or underflows. */
 export type PointClass = 'root' | 'near-root' | 'non-root' | 'undefined';
 
 /** `left - right` of an equation as a function of its unknown, at several levels of accuracy. */
 export interface Residual {
+  /** Every evaluation is charged to it. */
+  budget: WorkBudget;
   /** In doubles. */
   evaluate: RealFunction;
   /** As `evaluate`, but 0 where the result is only rounding residue of the equation's terms. */
@@ -56,20 +62,30 @@ function compileTermSize(expression: Expression, { unknown, values }: Problem): 
   return compileExpression(size, unknown, values);
 }
 
-export function compileResidual(problem: Problem): Residual {
+export function compileResidual(problem: Problem, budget: WorkBudget): Residual {
   const { equation, unknown, values } = problem;
   const expression = createResidual(equation);
   const evaluate = compileExpression(expression, unknown, values);
   const getTermSize = compileTermSize(expression, problem);
-  const estimateAt = compileEstimator(expression, unknown, createScope(values));
+  const estimator = compileEstimator(expression, unknown, createScope(values));
+  const nodeCount = listNodes(expression).length;
+  const estimateAt = (x: Estimate): Estimate => {
+    budget.remainingWork -= ESTIMATE_WORK * nodeCount;
+    return estimator(x);
+  };
 
   return {
-    evaluate,
+    budget,
+    evaluate: x => {
+      budget.remainingWork -= nodeCount;
+      return evaluate(x);
+    },
     sample: x => {
+      budget.remainingWork -= nodeCount;
       const value = evaluate(x);
       return abs(value) < SAMPLE_TOLERANCE * getTermSize(x) ? 0 : value;
     },
-    evaluateAccurately: x => estimateAt(createInput(x)).value,
+    evaluateAccurately: x => estimateAt(createExact(x)).value,
     classifyPoint: x => {
       const estimate = estimateAt(createInput(x));
       if (estimate === UNDERFLOW || !Number.isFinite(estimate.value + estimate.error)) {
@@ -97,14 +113,25 @@ export function isIsolatedRoot(
 ): boolean {
   const pointClass = classifyPoint(x);
   // Beside a pole the error bound is as large as the residual too, but the residual does not fall.
-  const hasConverged =
-    pointClass === 'near-root' &&
-    abs(evaluate(x)) < CONVERGENCE_RATIO * Math.min(abs(evaluate(start)), abs(evaluate(end)));
-  if (pointClass !== 'root' && !hasConverged) return false;
+  if (pointClass === 'near-root') {
+    const outerMagnitude = Math.min(abs(evaluate(start)), abs(evaluate(end)));
+    const hasConverged =
+      Number.isFinite(outerMagnitude) && abs(evaluate(x)) < CONVERGENCE_RATIO * outerMagnitude;
+    if (!hasConverged) return false;
+  } else if (pointClass !== 'root') {
+    return false;
+  }
 
   const classifySide = (limit: number, neighbour: number): PointClass =>
     classifyPoint(limit) === 'non-root' ? 'non-root' : classifyPoint(neighbour);
   const radius = NEIGHBOURHOOD_RADIUS * abs(x);
   const sides = [classifySide(start, x - radius), classifySide(end, x + radius)];
   return sides.includes('non-root') && !sides.includes('root') && !sides.includes('near-root');
+}
+
+/** True if the equation also holds within rounding beside `x`, as x + 1 = x does at 1e20. */
+export function isCancellationArtifact({ classifyPoint }: Residual, x: number): boolean {
+  // An irrational factor keeps the neighbours off other roots.
+  const radius = Math.SQRT1_2 * NEIGHBOURHOOD_RADIUS * abs(x);
+  return x !== 0 && [x - radius, x + radius].some(point => classifyPoint(point) === 'root');
 }

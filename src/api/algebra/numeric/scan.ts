@@ -5,6 +5,8 @@ const { abs, max, sign } = Math;
 
 /** A sample must be below a neighbour by this ratio to be a local minimum rather than noise. */
 const MINIMUM_PROMINENCE = 1 + 1e-12;
+/** A root with a larger estimated relative error is refined in double-double arithmetic. */
+const ROOT_TOLERANCE = 1e-12;
 
 /** A point that needs a finer grid around it, out to `start` and `end`. */
 export interface Feature {
@@ -16,17 +18,37 @@ export interface Feature {
 
 type FoundPoint = Pick<Feature, 'kind' | 'x'>;
 
+/** Repeats the search in double-double arithmetic, for a residual that cancels in doubles. */
+function findAccurateRoot(
+  { evaluateAccurately, classifyPoint }: Residual,
+  start: number,
+  end: number,
+): number | undefined {
+  if (sign(evaluateAccurately(start)) * sign(evaluateAccurately(end)) !== -1) return undefined;
+  const root = findSignChange(evaluateAccurately, start, end);
+  return classifyPoint(root) === 'root' ? root : undefined;
+}
+
+function refineRoot(residual: Residual, x: number, start: number, end: number): number {
+  const slope = (residual.evaluate(end) - residual.evaluate(start)) / (end - start);
+  const isAccurate = abs(residual.evaluateAccurately(x)) <= ROOT_TOLERANCE * abs(slope * x);
+  return isAccurate ? x : (findAccurateRoot(residual, start, end) ?? x);
+}
+
 function resolveSignChange(residual: Residual, start: number, end: number): FoundPoint[] {
-  const { evaluate, evaluateAccurately } = residual;
+  const { evaluate } = residual;
   const x = findSignChange(evaluate, start, end);
-  if (isIsolatedRoot(residual, x, start, end)) return [{ kind: 'root', x }];
+  if (isIsolatedRoot(residual, x, start, end)) {
+    return [{ kind: 'root', x: refineRoot(residual, x, start, end) }];
+  }
   const isConverging = abs(evaluate(x)) <= Math.min(abs(evaluate(start)), abs(evaluate(end)));
   if (!isConverging) return [{ kind: 'singularity', x }];
 
-  // Cancellation in doubles has moved or invented the sign change.
-  if (sign(evaluateAccurately(start)) * sign(evaluateAccurately(end)) !== -1) return [];
-  const root = findSignChange(evaluateAccurately, start, end);
-  return residual.classifyPoint(root) === 'root' ? [{ kind: 'root', x: root }] : [];
+  // Cancellation in doubles may have moved or invented the sign change.
+  const root = findAccurateRoot(residual, start, end);
+  if (root === undefined) return [];
+  // A wide error bound makes `evaluateAccurately` 0 on an interval, in which `x` is more precise.
+  return [{ kind: 'root', x: residual.evaluateAccurately(x) === 0 ? x : root }];
 }
 
 /** Finds a double root, or two close roots, where the residual approaches 0 and turns back. */
@@ -52,8 +74,10 @@ function resolveDomainEdge(residual: Residual, inside: number, outside: number):
   return [{ kind: isIsolatedRoot(residual, x) ? 'root' : 'singularity', x }];
 }
 
-/** Finds the roots, poles and domain edges that the ascending `points` reveal. */
+/** Finds the roots, poles and domain edges that the ascending `points` reveal, within the budget. */
 export function scanGrid(residual: Residual, points: readonly number[]): Feature[] {
+  const { budget } = residual;
+  if (budget.remainingWork <= 0) return [];
   const samples = points.map(residual.sample);
   const lastIndex = points.length - 1;
   const features: Feature[] = [];
@@ -65,7 +89,7 @@ export function scanGrid(residual: Residual, points: readonly number[]): Feature
 
   // Zero samples are skipped, so a run of them is one root between its non-zero neighbours.
   let previousIndex = samples.findIndex(sample => sample !== 0);
-  for (let index = previousIndex + 1; index <= lastIndex; index += 1) {
+  for (let index = previousIndex + 1; index <= lastIndex && budget.remainingWork > 0; index += 1) {
     const sample = samples[index];
     if (sample === 0) continue;
     const previous = samples[previousIndex];

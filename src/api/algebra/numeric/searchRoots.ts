@@ -6,16 +6,29 @@ import { listPhases } from '../periodicity';
 import { sortDistinct } from '../selectRoots';
 import type { Problem } from '../types';
 import { findBreakpoints, MAX_BREAKPOINT_COUNT } from './breakpoints';
+import { createBudget } from './budget';
 import { createGrid, createLocalGrids, isInDenseRange } from './grid';
 import { scanOscillatingGrid } from './oscillation';
-import { compileResidual, isIsolatedRoot, type PointClass, type Residual } from './residual';
+import {
+  compileResidual,
+  isCancellationArtifact,
+  isIsolatedRoot,
+  type PointClass,
+  type Residual,
+} from './residual';
 import { listRoots, scanGrid } from './scan';
 
 const INTERVAL_SAMPLE_COUNT = 16;
 /** An irrational fraction, so that a point between two roots is not a third root by symmetry. */
 const INTERIOR_FRACTION = Math.SQRT1_2;
 
-type SearchOutcome = { roots: number[]; isTruncated: boolean } | 'indeterminate';
+interface SearchOutcome {
+  roots: number[];
+  /** There may be more roots than `roots` lists. */
+  isTruncated: boolean;
+  /** False if a part of the range was left unsearched. */
+  isComplete: boolean;
+}
 
 /** The points strictly between neighbouring `separators`, which ascend and are among them. */
 function splitGrid(points: readonly number[], separators: readonly number[]): number[][] {
@@ -74,9 +87,10 @@ function mergeRoots(residual: Residual, exactRoots: number[], scannedRoots: numb
 }
 
 /** Searches the range of `problem`. `bounds` are the unknown's own, which may be narrower. */
-export function searchRoots(problem: Problem, bounds: number[]): SearchOutcome {
-  const residual = compileResidual(problem);
-  const breakpoints = sortDistinct([0, ...findBreakpoints(problem)]);
+export function searchRoots(problem: Problem, bounds: number[]): SearchOutcome | 'indeterminate' {
+  const residual = compileResidual(problem, createBudget());
+  // A separate budget, so that an equation with countless poles is still scanned for roots.
+  const breakpoints = sortDistinct([0, ...findBreakpoints(problem, createBudget())]);
   const points = createGrid(problem, breakpoints);
 
   const intervals = splitGrid(points, breakpoints);
@@ -84,7 +98,7 @@ export function searchRoots(problem: Problem, bounds: number[]): SearchOutcome {
   const rootIntervals = intervals.filter((_, index) => classes[index] === 'root');
   if (rootIntervals.length > 0 && !classes.includes('non-root')) return 'indeterminate';
 
-  const { features, isComplete } =
+  const { features, isComplete: isScanComplete } =
     listPhases(problem).length > 0
       ? scanOscillatingGrid(residual, points, problem, breakpoints.length >= MAX_BREAKPOINT_COUNT)
       : { features: scanGrid(residual, points), isComplete: true };
@@ -98,9 +112,13 @@ export function searchRoots(problem: Problem, bounds: number[]): SearchOutcome {
   );
   const representatives = rootIntervals.map(interval => interval[Math.floor(interval.length / 2)]);
 
-  const exactRoots = findExactRoots(residual, breakpoints, bounds);
+  const isComplete = isScanComplete && residual.budget.remainingWork > 0;
+  const exactRoots = findExactRoots(residual, breakpoints, bounds).filter(
+    x => rootIntervals.length > 0 || !isCancellationArtifact(residual, x),
+  );
   return {
     roots: mergeRoots(residual, exactRoots, [...scannedRoots, ...representatives]),
     isTruncated: !isComplete || rootIntervals.length > 0,
+    isComplete,
   };
 }

@@ -1,4 +1,4 @@
-import { createExact, type Estimate } from '../estimate/arithmetic';
+import { createExact, type Estimate, UNDERFLOW } from '../estimate/arithmetic';
 import {
   compileEstimator,
   createScope,
@@ -7,6 +7,7 @@ import {
   type Scope,
 } from '../estimate/estimateExpression';
 import { listPeriodIndices } from '../periodicity';
+import { isWithinBounds } from '../selectRoots';
 import type { Problem } from '../types';
 import { explainInversionFailure, fillTemplate } from './failures';
 import { INVERTERS } from './inverses';
@@ -15,7 +16,9 @@ import { getTemplate } from './templates';
 import { type Branch, type Candidate, type Failure, type Step, TARGET_SYMBOL } from './types';
 
 /** Nested trigonometric functions and absolute values multiply the number of branches. */
-const MAX_BRANCH_COUNT = 2000;
+export const MAX_BRANCH_COUNT = 2000;
+
+const OUT_OF_RANGE: Failure = { status: 'undefined', cause: 'out-of-range', contradictions: [] };
 
 interface PlanOutcome {
   /** Not yet filtered by the bounds. */
@@ -67,23 +70,43 @@ function findPeriodIndices(branches: Branch[], step: Step, problem: Problem): nu
   return listPeriodIndices(step.inner, period, branches.length, problem);
 }
 
-/** Inverts the steps that follow `path`, the first of which has the value `target`. */
-function followBranches(execution: Execution, target: Estimate, path: Branch[]): Candidate[] {
+/**
+ * Inverts the steps that follow `path`, the first of which has the value `target`.
+ * `followsOverflow` is true if the target of an earlier step was infinite.
+ */
+function followBranches(
+  execution: Execution,
+  target: Estimate,
+  path: Branch[],
+  followsOverflow = false,
+): Candidate[] {
   const { plan, problem, scope, failures } = execution;
   execution.branchCount += 1;
   if (execution.branchCount > MAX_BRANCH_COUNT) return [];
-  if (!Number.isFinite(target.value)) {
-    failures.push({ status: 'undefined', contradictions: [] });
+  const hasOverflowed = followsOverflow || !Number.isFinite(target.value);
+  const hasUnderflowed = target === UNDERFLOW && path.length > 0;
+  if (path.length === plan.steps.length) {
+    if (!hasOverflowed && !hasUnderflowed) return [{ root: target, branches: path }];
+    failures.push(
+      isWithinBounds(target.value, problem)
+        ? OUT_OF_RANGE
+        : { status: 'undefined', contradictions: [] },
+    );
     return [];
   }
-  if (path.length === plan.steps.length) return [{ root: target, branches: path }];
+
+  // A contradiction cannot print a target that is out of range.
+  const addFailure = (failure: Failure): void => {
+    if (hasUnderflowed) failures.push(OUT_OF_RANGE);
+    else failures.push(hasOverflowed ? { ...failure, contradictions: [] } : failure);
+  };
 
   const step = plan.steps[path.length];
   const templateScope = createTemplateScope(step, target, scope);
   const inversion = INVERTERS[step.kind]({ step, target, templateScope, scope });
   if (!Array.isArray(inversion)) {
     const contradictions = explainInversionFailure(step, target, templateScope, inversion.limit);
-    failures.push({ status: inversion.status, contradictions });
+    addFailure({ status: inversion.status, contradictions });
     return [];
   }
 
@@ -92,10 +115,12 @@ function followBranches(execution: Execution, target: Estimate, path: Branch[]):
     evaluateBranch(branch, templateScope, periodIndices),
   );
   const candidates = branches.flatMap(({ branch, inner }) => {
-    if (!Number.isNaN(inner.value)) return followBranches(execution, inner, path.concat(branch));
+    if (!Number.isNaN(inner.value)) {
+      return followBranches(execution, inner, path.concat(branch), hasOverflowed);
+    }
     const names = ['t', ...Object.keys(step.operands)];
     const right = fillTemplate(branch.template, names, templateScope);
-    failures.push({ status: 'undefined', contradictions: [{ left: step.inner, right }] });
+    addFailure({ status: 'undefined', contradictions: [{ left: step.inner, right }] });
     return [];
   });
   return candidates.filter(

@@ -1,7 +1,7 @@
 import type { Equation, Expression, FunctionName } from '../../expression';
 import type { Estimate } from '../estimate/arithmetic';
 import type { Scope } from '../estimate/estimateExpression';
-import type { FailureStatus } from '../types';
+import type { FailureStatus, UndefinedCause } from '../types';
 
 /** In the operands of a step, the value of the step's `expression`. */
 export const TARGET_SYMBOL = '#target';
@@ -58,5 +58,6 @@ export interface Contradiction extends Equation {
 
 export interface Failure {
   status: FailureStatus;
+  cause?: UndefinedCause;
   contradictions: Contradiction[];
 }

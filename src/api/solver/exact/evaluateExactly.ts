@@ -2,7 +2,7 @@ import { evaluateArithmetic, type Expression } from '../../expression';
 import type { TypedEquation } from '../readEquation';
 import { RefusalException } from '../refusal';
 import { findIntegerValue, hasUnknown } from '../structure';
-import { convertToDecimal, type Decimal } from './decimals';
+import { type Decimal, parseDecimal } from './decimals';
 import type { ConstantReader } from './perturbation';
 
 /** The operations of a type of exact value. Each may throw RefusalException. */
@@ -19,7 +19,7 @@ type BinaryExpression = Extract<Expression, { type: 'binary' }>;
 
 /** Evaluates a `residual` that satisfies `isRationalInUnknowns`. Throws RefusalException. */
 export function evaluateExactly<Value>(
-  { residual, longLiterals }: TypedEquation,
+  { residual }: TypedEquation,
   { createConstant, createUnknown, negate, invert, add, multiply }: Arithmetic<Value>,
   readConstant: ConstantReader,
 ): Value {
@@ -31,7 +31,7 @@ export function evaluateExactly<Value>(
 
   function raiseToPower(base: Value, exponent: number): Value {
     if (exponent < 0) return raiseToPower(invert(base), -exponent);
-    if (exponent === 0) return createConstant(convertToDecimal(1), true);
+    if (exponent === 0) return createConstant(parseDecimal('1'), true);
     if (exponent === 1) return base;
     const evenPower = raiseToPower(multiply(base, base), Math.floor(exponent / 2));
     return exponent % 2 === 0 ? evenPower : multiply(evenPower, base);
@@ -40,6 +40,9 @@ export function evaluateExactly<Value>(
   function evaluatePower(node: BinaryExpression): Value {
     const exponent = findIntegerValue(node.right);
     if (exponent === undefined) return approximateConstant(node);
+    if (exponent === 0 && findIntegerValue(node.left) === 0) {
+      throw new RefusalException('undefined');
+    }
     try {
       return raiseToPower(evaluateNode(node.left), exponent);
     } catch (error) {
@@ -67,7 +70,7 @@ export function evaluateExactly<Value>(
   function evaluateNode(node: Expression): Value {
     switch (node.type) {
       case 'number':
-        return createConstant(longLiterals.get(node) ?? convertToDecimal(node.value), true);
+        return createConstant(parseDecimal(node.literal ?? String(node.value)), true);
       case 'symbol':
         return createUnknown(node.name);
       case 'negation':
