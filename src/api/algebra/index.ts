@@ -4,5 +4,12 @@ export type { DisplayHints } from './rearrange/types';
 export { solveForVariable, solveParsedEquation } from './solve';
 export { canSolveSymbolically } from './symbolic/plan';
 export type { Contradiction } from './symbolic/types';
-export { createProduct, hasOperator, isSum, listOperands } from './tree';
-export type { EquationRequest, SolveResult, VariableRequest } from './types';
+export {
+  createProduct,
+  createResidual,
+  hasOperator,
+  isSum,
+  listNodes,
+  listOperands,
+  replaceNodes,
+} from './tree';

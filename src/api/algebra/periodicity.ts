@@ -1,4 +1,10 @@
-import { compileExpression, evaluateExpression, type Expression } from '../expression';
+import {
+  compileExpression,
+  evaluateExpression,
+  type Expression,
+  TRIGONOMETRIC_FUNCTIONS,
+} from '../expression';
+import { listDistinctBy, listIntegers } from './lists';
 import { MAX_ROOT_COUNT } from './selectRoots';
 import {
   containsSymbol,
@@ -16,7 +22,8 @@ const MAX_PERIOD_MULTIPLE = 12;
 const PERIOD_TOLERANCE = 1e-9;
 
 function findPhase(expression: Expression): Expression | undefined {
-  const isPeriodic = expression.type === 'call' && ['sin', 'cos', 'tan'].includes(expression.name);
+  const isPeriodic =
+    expression.type === 'call' && TRIGONOMETRIC_FUNCTIONS.includes(expression.name);
   return isPeriodic ? expression.argument : undefined;
 }
 
@@ -25,7 +32,7 @@ export function listPhases({ equation, unknown }: Problem): Expression[] {
   const phases = listNodes(createResidual(equation))
     .flatMap(node => findPhase(node) ?? [])
     .filter(phase => containsSymbol(phase, unknown));
-  return Array.from(new Map(phases.map(phase => [serializeExpression(phase), phase])).values());
+  return listDistinctBy(phases, serializeExpression);
 }
 
 /** The derivative of `expression` by the unknown if it is linear in it, otherwise NaN. */
@@ -40,9 +47,9 @@ function getSlope(expression: Expression, problem: Problem): number {
   if (operator === '+') return getSlope(left, problem) + getSlope(right, problem);
   if (operator === '-') return getSlope(left, problem) - getSlope(right, problem);
   if (!containsSymbol(right, unknown)) {
-    return (
-      getSlope(left, problem) * evaluateExpression(right, values) ** (operator === '*' ? 1 : -1)
-    );
+    const slope = getSlope(left, problem);
+    const value = evaluateExpression(right, values);
+    return operator === '*' ? slope * value : slope / value;
   }
   if (operator === '/' || containsSymbol(left, unknown)) return NaN;
   return evaluateExpression(left, values) * getSlope(right, problem);
@@ -126,16 +133,16 @@ export function listPeriodIndices(
   const evaluatePhase = compileExpression(phase, unknown, values);
   const getIndex = (x: number): number => evaluatePhase(x) / period;
   const nearestToZero = Math.min(Math.max(0, min), max);
-  const centre = [nearestToZero, min, max].map(getIndex).find(Number.isFinite) ?? 0;
+  const center = [nearestToZero, min, max].map(getIndex).find(Number.isFinite) ?? 0;
 
   const periodCount = ceil((MAX_ROOT_COUNT + 1) / rootsPerPeriod);
-  let firstIndex = floor(centre) - periodCount;
-  let lastIndex = ceil(centre) + periodCount;
+  let firstIndex = floor(center) - periodCount;
+  let lastIndex = ceil(center) + periodCount;
   const boundIndices = [min, max].map(getIndex);
   const isMonotonic = Number.isFinite(getSlope(phase, problem)) && !boundIndices.some(Number.isNaN);
   if (isMonotonic) {
     firstIndex = Math.max(firstIndex, floor(Math.min(...boundIndices)));
     lastIndex = Math.min(lastIndex, ceil(Math.max(...boundIndices)));
   }
-  return Array.from({ length: lastIndex - firstIndex + 1 }, (_, offset) => firstIndex + offset);
+  return listIntegers(firstIndex, lastIndex);
 }

@@ -38,7 +38,7 @@ import type {
 } from './types';
 
 /** A result, with what the working needs to explain it. */
-export interface Solution {
+interface Solution {
   result: SolveResult;
   /** For a symbolic method, each listed or rejected root with the branches that lead to it. */
   derivations: Derivation[];

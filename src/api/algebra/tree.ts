@@ -1,6 +1,10 @@
-import type { BinaryOperator, Equation, Expression, FunctionName } from '../expression';
-
-export type BinaryExpression = Extract<Expression, { type: 'binary' }>;
+import type {
+  BinaryExpression,
+  BinaryOperator,
+  Equation,
+  Expression,
+  FunctionName,
+} from '../expression';
 
 export function createNumber(value: number): Expression {
   return value < 0 ? createNegation({ type: 'number', value: -value }) : { type: 'number', value };
@@ -83,11 +87,15 @@ export function mapOperands(
   }
 }
 
-/** `expression` and all of its subexpressions, in pre-order. */
-export function listNodes(expression: Expression, nodes: Expression[] = []): Expression[] {
+function collectNodes(expression: Expression, nodes: Expression[]): Expression[] {
   nodes.push(expression);
-  for (const operand of listOperands(expression)) listNodes(operand, nodes);
+  for (const operand of listOperands(expression)) collectNodes(operand, nodes);
   return nodes;
+}
+
+/** `expression` and all of its subexpressions, in pre-order. */
+export function listNodes(expression: Expression): Expression[] {
+  return collectNodes(expression, []);
 }
 
 export function containsSymbol(expression: Expression, name: string): boolean {

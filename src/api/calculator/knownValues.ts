@@ -25,7 +25,8 @@ export function readKnownValues(
   inputs: Record<string, Quantity>,
   solveFor?: string,
 ): KnownValues {
-  const { values, errors }: KnownValues = { values: {}, errors: {} };
+  const values: KnownValues['values'] = {};
+  const errors: KnownValues['errors'] = {};
   for (const constant of listFormulaConstants(formula)) values[constant.id] = constant.value;
   for (const variable of formula.variables.filter(({ symbol }) => symbol !== solveFor)) {
     const input = readInput(variable, inputs[variable.symbol]);

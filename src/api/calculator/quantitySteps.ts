@@ -11,7 +11,7 @@ import {
 } from './mathLines';
 import type { FormulaRequest, FormulaResult, MathLine, RejectedRoot, SolutionStep } from './types';
 import { convertValue } from './variables';
-import { createPiece, wrapPieces } from './wrapLines';
+import { createSegment, wrapSegments } from './wrapLines';
 
 interface StepContext {
   formula: Formula;
@@ -33,7 +33,7 @@ function printInUnits(
     const value = convertValue(quantity.value, quantity.unitId, unitId);
     return printQuantityLine({ value, unitId }, format);
   });
-  return wrapPieces([printSymbolLine(symbol), ...sides].map(side => createPiece('=', side)));
+  return wrapSegments([printSymbolLine(symbol), ...sides].map(side => createSegment('=', side)));
 }
 
 function listRoots(result: FormulaResult): number[] {
@@ -73,10 +73,10 @@ export function listRejectionSteps({ variable, result, format }: StepContext): S
     if (roots.length === 0) return [];
     const { bound } = roots[0];
     const lines = roots.flatMap(({ value }) =>
-      wrapPieces([
-        createPiece('=', printSymbolLine(variable.symbol)),
-        createPiece('=', printQuantityLine({ ...bound, value }, format)),
-        createPiece(reason === 'below-min' ? '<' : '>', printQuantityLine(bound, format)),
+      wrapSegments([
+        createSegment('=', printSymbolLine(variable.symbol)),
+        createSegment('=', printQuantityLine({ ...bound, value }, format)),
+        createSegment(reason === 'below-min' ? '<' : '>', printQuantityLine(bound, format)),
       ]),
     );
     return { kind: 'reject-roots', reason, bound, lines };

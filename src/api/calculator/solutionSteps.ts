@@ -26,7 +26,7 @@ import {
 import { splitEquality } from './splitEquality';
 import type { FormulaRequest, FormulaResult, MathLine, SolutionStep } from './types';
 import { getRootBounds } from './variables';
-import { createPiece, wrapPieces } from './wrapLines';
+import { createSegment, wrapSegments } from './wrapLines';
 
 const MAX_CACHED_FORMULAS = 8;
 const MAX_LISTED_INDEX_COUNT = 4;
@@ -56,17 +56,20 @@ export function explainFormula(
 function listPeriodIndexLines({ periodIndex }: Explanation, format: NumberFormat): MathLine[] {
   if (!periodIndex) return [];
   const indices = periodIndex.values.map(index => printNumberLine(index, format));
-  if (indices.length > MAX_LISTED_INDEX_COUNT) indices.splice(2, indices.length - 3, ELLIPSIS);
-  return [printEquality(printSymbolLine(periodIndex.symbol), joinLines(indices, ', '))];
+  const [first, second] = indices;
+  const last = indices[indices.length - 1];
+  const listedIndices =
+    indices.length > MAX_LISTED_INDEX_COUNT ? [first, second, ELLIPSIS, last] : indices;
+  return [printEquality(printSymbolLine(periodIndex.symbol), joinLines(listedIndices, ', '))];
 }
 
 function printContradiction(
   { left, right, limit }: Contradiction,
   format: NumberFormat,
 ): MathLine[] {
-  const pieces = splitEquality([left, right], createPrintOptions(format));
-  if (limit) pieces.push(createPiece(limit.relation, printNumberLine(limit.value, format)));
-  return wrapPieces(pieces);
+  const segments = splitEquality([left, right], createPrintOptions(format));
+  if (limit) segments.push(createSegment(limit.relation, printNumberLine(limit.value, format)));
+  return wrapSegments(segments);
 }
 
 /** The working for `result`, which is what `solveFormula` returned for `formula` and `request`. */
@@ -85,7 +88,7 @@ export function buildSolutionSteps(
   const unknown: Expression = { type: 'symbol', name: variable.symbol };
 
   const printSides = (sides: Expression[], knownValues?: SymbolValues): MathLine[] =>
-    wrapPieces(splitEquality(sides, createPrintOptions(format, knownValues)));
+    wrapSegments(splitEquality(sides, createPrintOptions(format, knownValues)));
   const rearranged = explanation.rearrangements.map(expression => [unknown, expression]);
   const substituted = rearranged.length > 0 ? rearranged : [[equation.left, equation.right]];
   const isNumeric =

@@ -1,17 +1,11 @@
 /** Splits a side that is too wide for a phone at its terms and factors. */
 import { createProduct, hasOperator, isSum, listOperands } from '../algebra';
-import { type Expression, PLUS_MINUS_SYMBOL, type PrintOptions } from '../expression';
+import { type Expression, listFactors, PLUS_MINUS_SYMBOL, type PrintOptions } from '../expression';
 import { measureWidth } from './expressionWidth';
 import { printExpressionLine } from './mathLines';
-import { INDENT_WIDTH, MAX_LINE_WIDTH, type Operator, type Piece } from './wrapLines';
+import { INDENT_WIDTH, MAX_LINE_WIDTH, type Operator, type LineSegment } from './wrapLines';
 
 type Options = Required<PrintOptions>;
-
-function listFactors(expression: Expression): Expression[] {
-  return hasOperator(expression, '*')
-    ? listOperands(expression).flatMap(listFactors)
-    : [expression];
-}
 
 /** Groups the factors of `product` into products that each fit a line. */
 function splitProduct(product: Expression, options: Options): Expression[] {
@@ -38,28 +32,33 @@ function splitTerm(term: Expression, options: Options): Expression[] {
     return [{ ...term, operand: first }, ...rest];
   }
   if (!hasOperator(term, '/')) return splitProduct(term, options);
-  const upper = splitProduct(term.left, options);
-  const lower = splitProduct(term.right, options);
-  return Array.from({ length: Math.max(upper.length, lower.length) }, (_, index) => {
-    const left = upper[index] ?? createProduct([]);
-    return index < lower.length ? { ...term, left, right: lower[index] } : left;
-  });
+  const numeratorFactors = splitProduct(term.left, options);
+  const denominatorFactors = splitProduct(term.right, options);
+  return Array.from(
+    { length: Math.max(numeratorFactors.length, denominatorFactors.length) },
+    (_, index) => {
+      const left = numeratorFactors[index] ?? createProduct([]);
+      return index < denominatorFactors.length
+        ? { ...term, left, right: denominatorFactors[index] }
+        : left;
+    },
+  );
 }
 
-function printPiece(operator: Operator, expression: Expression, options: Options): Piece {
+function printSegment(operator: Operator, expression: Expression, options: Options): LineSegment {
   const line = printExpressionLine(expression, options);
   return { operator, line, width: measureWidth(expression, options) };
 }
 
 /** A term or a factor takes brackets if it is a sum, or has its own sign after an operator. */
-function printOperand(operator: Operator, operand: Expression, options: Options): Piece {
-  const piece = printPiece(operator, operand, options);
-  const { latex, text } = piece.line;
-  if (!isSum(operand) && (operator === '=' || !/^[−±∓]/.test(text))) return piece;
-  return { ...piece, line: { latex: `\\left(${latex}\\right)`, text: `(${text})` } };
+function printOperand(operator: Operator, operand: Expression, options: Options): LineSegment {
+  const segment = printSegment(operator, operand, options);
+  const { latex, text } = segment.line;
+  if (!isSum(operand) && (operator === '=' || !/^[−±∓]/.test(text))) return segment;
+  return { ...segment, line: { latex: `\\left(${latex}\\right)`, text: `(${text})` } };
 }
 
-function splitSummand(operator: Operator, summand: Expression, options: Options): Piece[] {
+function splitSummand(operator: Operator, summand: Expression, options: Options): LineSegment[] {
   const [sign] = listOperands(summand);
   const isPlusMinus = sign?.type === 'symbol' && sign.name === PLUS_MINUS_SYMBOL;
   if (operator === '+' && isPlusMinus && hasOperator(summand, '*')) {
@@ -70,13 +69,13 @@ function splitSummand(operator: Operator, summand: Expression, options: Options)
   );
 }
 
-function splitSide(side: Expression, options: Options): Piece[] {
-  if (measureWidth(side, options) <= MAX_LINE_WIDTH) return [printPiece('=', side, options)];
+function splitSide(side: Expression, options: Options): LineSegment[] {
+  if (measureWidth(side, options) <= MAX_LINE_WIDTH) return [printSegment('=', side, options)];
   if (!isSum(side)) return splitSummand('=', side, options);
   return [...splitSide(side.left, options), ...splitSummand(side.operator, side.right, options)];
 }
 
-/** The pieces of the equality of `sides`. */
-export function splitEquality(sides: readonly Expression[], options: Options): Piece[] {
+/** The segments of the equality of `sides`. */
+export function splitEquality(sides: readonly Expression[], options: Options): LineSegment[] {
   return sides.flatMap(side => splitSide(side, options));
 }

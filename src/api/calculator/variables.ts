@@ -72,8 +72,8 @@ export function readInput(variable: FormulaVariable, quantity?: Quantity): numbe
   if (conversion.status !== 'ok') return createBoundViolation('below-min', variable, unitId);
 
   const { value } = conversion;
-  const reachedBound = [variable.min ?? NaN, variable.max ?? NaN].find(
-    bound => Math.abs(value - bound) <= BOUND_TOLERANCE * Math.abs(bound),
-  );
+  const reachedBound = [variable.min, variable.max]
+    .filter(bound => typeof bound === 'number')
+    .find(bound => Math.abs(value - bound) <= BOUND_TOLERANCE * Math.abs(bound));
   return reachedBound ?? findBoundViolation(value, variable, unitId) ?? value;
 }

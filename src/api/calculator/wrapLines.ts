@@ -19,19 +19,19 @@ const OPERATORS = {
 export type Operator = keyof typeof OPERATORS;
 
 /** An unbreakable part of a line. The `operator` of the first part is not printed. */
-export interface Piece {
+export interface LineSegment {
   operator: Operator;
   line: MathLine;
   width: number;
 }
 
 /** For a `line` without a fraction, which is as wide as its text. */
-export function createPiece(operator: Operator, line: MathLine): Piece {
+export function createSegment(operator: Operator, line: MathLine): LineSegment {
   return { operator, line, width: line.text.length };
 }
 
-/** Joins `pieces` into lines that fit a phone, as far as the pieces themselves do. */
-export function wrapPieces([first, ...rest]: readonly Piece[]): MathLine[] {
+/** Joins `segments` into lines that fit a phone, as far as the segments themselves do. */
+export function wrapSegments([first, ...rest]: readonly LineSegment[]): MathLine[] {
   const lines = [first.line];
   let lineWidth = first.width;
   for (const { operator, line, width } of rest) {

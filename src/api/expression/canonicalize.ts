@@ -3,6 +3,7 @@
 // symbol collides with a mathjs keyword such as `in` or `mod`.
 import { MAX_NESTING_DEPTH, throwParseError } from './parseError';
 import type { FunctionToken, Token } from './tokens';
+import { TRIGONOMETRIC_FUNCTIONS } from './types';
 
 export interface TokenCursor {
   tokens: readonly Token[];
@@ -14,7 +15,6 @@ export interface TokenCursor {
 export const PLACEHOLDER_PREFIX = 't';
 
 const BRACKET_PAIRS = ['()', '[]', '{}'];
-const INVERTIBLE_FUNCTIONS = ['sin', 'cos', 'tan'];
 
 function peekToken(cursor: TokenCursor, offset = 0): Token {
   return cursor.tokens[cursor.index + offset];
@@ -121,7 +121,7 @@ function readCall(cursor: TokenCursor, token: FunctionToken): string {
   if (token.name === 'pow') return readPowArguments(cursor, token);
   if (!isAtExponent(cursor)) return token.name + readArgument(cursor, token);
   const exponent = readFunctionExponent(cursor);
-  if (exponent === -1 && INVERTIBLE_FUNCTIONS.includes(token.name)) {
+  if (exponent === -1 && TRIGONOMETRIC_FUNCTIONS.includes(token.name)) {
     return `a${token.name}${readArgument(cursor, token)}`;
   }
   if (!Number.isInteger(exponent) || exponent < 1) {

@@ -12,10 +12,10 @@ type ClosureTable<Left, Right> = Readonly<
 
 const { pow } = Math;
 
-export const getVariable: RealFunction = x => x;
+export const IDENTITY_FUNCTION: RealFunction = x => x;
 
 function createSquare(base: RealFunction): RealFunction {
-  if (base === getVariable) return x => x * x;
+  if (base === IDENTITY_FUNCTION) return x => x * x;
   return x => {
     const value = base(x);
     return value * value;
@@ -23,10 +23,10 @@ function createSquare(base: RealFunction): RealFunction {
 }
 
 const CONSTANT_LEFT: ClosureTable<number, RealFunction> = {
-  '+': (left, right) => (right === getVariable ? x => left + x : x => left + right(x)),
-  '-': (left, right) => (right === getVariable ? x => left - x : x => left - right(x)),
-  '*': (left, right) => (right === getVariable ? x => left * x : x => left * right(x)),
-  '/': (left, right) => (right === getVariable ? x => left / x : x => left / right(x)),
+  '+': (left, right) => (right === IDENTITY_FUNCTION ? x => left + x : x => left + right(x)),
+  '-': (left, right) => (right === IDENTITY_FUNCTION ? x => left - x : x => left - right(x)),
+  '*': (left, right) => (right === IDENTITY_FUNCTION ? x => left * x : x => left * right(x)),
+  '/': (left, right) => (right === IDENTITY_FUNCTION ? x => left / x : x => left / right(x)),
   '^': (left, right) => x => pow(left, right(x)),
 };
 
@@ -34,10 +34,10 @@ const CONSTANT_RIGHT: ClosureTable<RealFunction, number> = {
   '+': (left, right) => CONSTANT_LEFT['+'](right, left),
   '-': (left, right) => CONSTANT_LEFT['+'](-right, left),
   '*': (left, right) => CONSTANT_LEFT['*'](right, left),
-  '/': (left, right) => (left === getVariable ? x => x / right : x => left(x) / right),
+  '/': (left, right) => (left === IDENTITY_FUNCTION ? x => x / right : x => left(x) / right),
   '^': (left, right) => {
     if (right === 2) return createSquare(left);
-    return left === getVariable ? x => pow(x, right) : x => pow(left(x), right);
+    return left === IDENTITY_FUNCTION ? x => pow(x, right) : x => pow(left(x), right);
   },
 };
 
@@ -70,5 +70,5 @@ export function negateOperand(operand: Compiled): Compiled {
 
 export function composeFunction(outer: RealFunction, inner: Compiled): Compiled {
   if (typeof inner === 'number') return outer(inner);
-  return inner === getVariable ? outer : x => outer(inner(x));
+  return inner === IDENTITY_FUNCTION ? outer : x => outer(inner(x));
 }

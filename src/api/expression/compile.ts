@@ -2,17 +2,15 @@ import {
   combineOperands,
   type Compiled,
   composeFunction,
-  getVariable,
+  IDENTITY_FUNCTION,
   negateOperand,
 } from './closures';
 import { findOddRootPower, FUNCTIONS, type RealFunction } from './scalars';
-import type { Expression } from './types';
+import type { BinaryExpression, Expression } from './types';
 
 export type SymbolValues = Readonly<Record<string, number>>;
 
-type Binary = Extract<Expression, { type: 'binary' }>;
-
-interface Scope {
+interface CompileContext {
   variable?: string;
   values: SymbolValues;
 }
@@ -30,71 +28,80 @@ function findNaturalExponent(expression: Expression): Expression | undefined {
 }
 
 /** `exp(u) - 1` and `1 - exp(u)` lose every digit for a tiny `u` unless they use expm1. */
-function compileExponentialMinusOne({ left, right }: Binary, scope: Scope): Compiled | undefined {
+function compileExponentialMinusOne(
+  { left, right }: BinaryExpression,
+  context: CompileContext,
+): Compiled | undefined {
   if (!isOne(left) && !isOne(right)) return undefined;
   const exponent = findNaturalExponent(isOne(left) ? right : left);
   if (!exponent) return undefined;
-  const difference = composeFunction(Math.expm1, compileNode(exponent, scope));
+  const difference = composeFunction(Math.expm1, compileNode(exponent, context));
   return isOne(left) ? negateOperand(difference) : difference;
 }
 
 /** `ln(1 + u)`, `ln(u + 1)` and `ln(1 - u)` need log1p for the same reason. */
-function compileLogarithmOfOnePlus(argument: Expression, scope: Scope): Compiled | undefined {
+function compileLogarithmOfOnePlus(
+  argument: Expression,
+  context: CompileContext,
+): Compiled | undefined {
   if (argument.type !== 'binary') return undefined;
   const { operator, left, right } = argument;
   if (operator === '-' && isOne(left)) {
-    return composeFunction(Math.log1p, negateOperand(compileNode(right, scope)));
+    return composeFunction(Math.log1p, negateOperand(compileNode(right, context)));
   }
   if (operator !== '+' || (!isOne(left) && !isOne(right))) return undefined;
-  return composeFunction(Math.log1p, compileNode(isOne(left) ? right : left, scope));
+  return composeFunction(Math.log1p, compileNode(isOne(left) ? right : left, context));
 }
 
-function compileSpecialPower(power: Binary, scope: Scope): Compiled | undefined {
+function compileSpecialPower(
+  power: BinaryExpression,
+  context: CompileContext,
+): Compiled | undefined {
   const naturalExponent = findNaturalExponent(power);
-  if (naturalExponent) return composeFunction(FUNCTIONS.exp, compileNode(naturalExponent, scope));
+  if (naturalExponent) return composeFunction(FUNCTIONS.exp, compileNode(naturalExponent, context));
   const raiseBase = findOddRootPower(power.right);
-  return raiseBase && composeFunction(raiseBase, compileNode(power.left, scope));
+  return raiseBase && composeFunction(raiseBase, compileNode(power.left, context));
 }
 
 /** Compiles the forms that plain IEEE 754 operations would evaluate inaccurately or as NaN. */
-function compileSpecialForm(expression: Expression, scope: Scope): Compiled | undefined {
+function compileSpecialForm(expression: Expression, context: CompileContext): Compiled | undefined {
   if (expression.type === 'call' && expression.name === 'ln') {
-    return compileLogarithmOfOnePlus(expression.argument, scope);
+    return compileLogarithmOfOnePlus(expression.argument, context);
   }
   if (expression.type !== 'binary') return undefined;
-  if (expression.operator === '-') return compileExponentialMinusOne(expression, scope);
-  return expression.operator === '^' ? compileSpecialPower(expression, scope) : undefined;
+  if (expression.operator === '-') return compileExponentialMinusOne(expression, context);
+  return expression.operator === '^' ? compileSpecialPower(expression, context) : undefined;
 }
 
-function compileSymbol(name: string, { variable, values }: Scope): Compiled {
-  if (name === variable) return getVariable;
+function compileSymbol(name: string, { variable, values }: CompileContext): Compiled {
+  if (name === variable) return IDENTITY_FUNCTION;
   const value = values[name];
   if (typeof value !== 'number') throw new Error(`values has no entry for symbol "${name}"`);
   return value;
 }
 
-function compileNode(expression: Expression, scope: Scope): Compiled {
+function compileNode(expression: Expression, context: CompileContext): Compiled {
   switch (expression.type) {
     case 'number':
       return expression.value;
     case 'constant':
       return expression.name === 'pi' ? Math.PI : Math.E;
     case 'symbol':
-      return compileSymbol(expression.name, scope);
+      return compileSymbol(expression.name, context);
     case 'negation':
-      return negateOperand(compileNode(expression.operand, scope));
+      return negateOperand(compileNode(expression.operand, context));
     case 'call':
       return (
-        compileSpecialForm(expression, scope) ??
-        composeFunction(FUNCTIONS[expression.name], compileNode(expression.argument, scope))
+        compileSpecialForm(expression, context) ??
+        composeFunction(FUNCTIONS[expression.name], compileNode(expression.argument, context))
       );
     case 'binary':
       return (
-        compileSpecialForm(expression, scope) ??
+        compileSpecialForm(expression, context) ??
         combineOperands(
           expression.operator,
-          compileNode(expression.left, scope),
-          compileNode(expression.right, scope),
+          compileNode(expression.left, context),
+          compileNode(expression.right, context),
         )
       );
   }

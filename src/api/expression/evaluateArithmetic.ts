@@ -1,9 +1,9 @@
 import { evaluateExpression } from './compile';
 import { addWithoutResidue } from './roundingResidue';
-import { applyFunction, applyOperator, findOddRootPower } from './scalars';
-import type { Expression } from './types';
+import { applyOperator, findOddRootPower, FUNCTIONS } from './scalars';
+import type { BinaryExpression, Expression } from './types';
 
-export type ArithmeticResult =
+type ArithmeticResult =
   | { status: 'ok'; value: number }
   /** The expression has no real value, or contains a symbol. */
   | { status: 'undefined' }
@@ -21,7 +21,7 @@ function checkRange(value: number, subtree: Expression): ArithmeticResult {
   return Math.abs(value) === Infinity ? { status: 'overflow', subtree } : checkDefined(value);
 }
 
-function evaluateBinary(expression: Extract<Expression, { type: 'binary' }>): ArithmeticResult {
+function evaluateBinary(expression: BinaryExpression): ArithmeticResult {
   const left = evaluateArithmetic(expression.left);
   if ('subtree' in left) return left;
   const right = evaluateArithmetic(expression.right);
@@ -57,7 +57,7 @@ export function evaluateArithmetic(expression: Expression): ArithmeticResult {
     case 'call': {
       const argument = evaluateArithmetic(expression.argument);
       if (argument.status !== 'ok') return argument;
-      const value = applyFunction(expression.name, argument.value);
+      const value = FUNCTIONS[expression.name](argument.value);
       return expression.name === 'exp' ? checkRange(value, expression) : checkDefined(value);
     }
     default:

@@ -10,7 +10,7 @@ const NAMES = LOWERCASE_NAMES.concat(
 );
 
 /** `theta` → `θ`, `Omega` → `Ω`. */
-export function findGreekLetter(name: string): string | undefined {
+export function findGreekCharacter(name: string): string | undefined {
   return LETTERS[NAMES.indexOf(name)];
 }
 

@@ -3,10 +3,10 @@ export type { SymbolValues } from './compile';
 export { evaluateArithmetic } from './evaluateArithmetic';
 export { memoize } from './memoize';
 export { getEquation, parseEquation, parseExpression } from './parse';
-export type { ParsedEquation, ParsedExpression } from './parse';
+export type { ParsedExpression } from './parse';
 export { MAX_EXPRESSION_LENGTH, MAX_NESTING_DEPTH } from './parseError';
-export type { ParseError, ParseErrorReason } from './parseError';
-export type { ParseOptions } from './parseOptions';
+export type { ParseError } from './parseError';
+export { listFactors } from './print/fragment';
 export type { PrintOptions } from './print/fragment';
 export {
   printEquationLatex,
@@ -16,14 +16,8 @@ export {
   printSpeech,
   printText,
 } from './print/printers';
-export type { SpeechOptions } from './print/printers';
 export { addWithoutResidue, removeRoundingResidue } from './roundingResidue';
-export {
-  applyFunction,
-  applyOperator,
-  findOddDenominatorFraction,
-  findOddRootPower,
-} from './scalars';
+export { findOddDenominatorFraction } from './scalars';
 export type { RealFunction } from './scalars';
 export { formatSuperscript } from './scriptCharacters';
 export {
@@ -34,7 +28,13 @@ export {
   printSymbolText,
   splitSymbolMarkup,
 } from './symbols';
-export type { SymbolMarkupPart } from './symbols';
 export { countNodes, listSymbols } from './traverse';
-export { FUNCTION_NAMES } from './types';
-export type { BinaryOperator, DecimalSeparator, Equation, Expression, FunctionName } from './types';
+export { FUNCTION_NAMES, TRIGONOMETRIC_FUNCTIONS } from './types';
+export type {
+  BinaryExpression,
+  BinaryOperator,
+  DecimalSeparator,
+  Equation,
+  Expression,
+  FunctionName,
+} from './types';

@@ -40,7 +40,6 @@ export type ParseErrorCause =
     };
 
 export type ParseError = { status: 'invalid' } & SourceSpan & ParseErrorCause;
-export type ParseErrorReason = ParseError['reason'];
 
 /** Unwinds the parser's recursion. The public functions catch it and return `parseError`. */
 export class ParseException extends Error {

@@ -33,6 +33,7 @@ function evaluateTangent(angle: number): number {
   return isNearerPole ? Infinity : 0;
 }
 
+/** NaN outside a function's domain. sin π and cos π/2 are 0, and tan π/2 is Infinity. */
 export const FUNCTIONS: Readonly<Record<FunctionName, RealFunction>> = {
   sin: createExactAtZeros(sin),
   cos: createExactAtZeros(cos),
@@ -46,11 +47,6 @@ export const FUNCTIONS: Readonly<Record<FunctionName, RealFunction>> = {
   sqrt: Math.sqrt,
   abs,
 };
-
-/** NaN outside the function's domain. sin π and cos π/2 are 0, and tan π/2 is Infinity. */
-export function applyFunction(name: FunctionName, argument: number): number {
-  return FUNCTIONS[name](argument);
-}
 
 /** IEEE 754 arithmetic. A negative base to a fraction is NaN here; see `findOddRootPower`. */
 export function applyOperator(operator: BinaryOperator, left: number, right: number): number {

@@ -1,4 +1,4 @@
-import { findGreekLetter, findGreekName } from './greekLetters';
+import { findGreekCharacter, findGreekName } from './greekLetters';
 import { type SourceSpan, throwParseError } from './parseError';
 import type { AllowedSymbols } from './parseOptions';
 import { normalizeSubscript, SUBSCRIPTS } from './scriptCharacters';
@@ -40,7 +40,7 @@ function createTypedToken(
   const reservedToken = findReservedToken(name === 'E' ? name : name.toLowerCase(), span);
   if (reservedToken) return reservedToken;
 
-  if (!/^[A-Za-z]$/.test(base) && !findGreekLetter(base)) throwParseError('unknown-word', span);
+  if (!/^[A-Za-z]$/.test(base) && !findGreekCharacter(base)) throwParseError('unknown-word', span);
   if (symbols === 'typed') return createSymbolToken(name, span);
   const allowedNames = symbols === 'none' ? [] : symbols;
   const allowedName = allowedNames.includes(name)

@@ -1,4 +1,4 @@
-import { findGreekLetter } from './greekLetters';
+import { findGreekCharacter } from './greekLetters';
 import { memoize } from './memoize';
 import { findSubscriptForm } from './scriptCharacters';
 
@@ -53,7 +53,7 @@ function splitSymbolName(name: string): SymbolParts {
 function getGlyph(word: string, specialGlyphs: ReadonlyMap<string, Glyph>): Glyph {
   const specialGlyph = specialGlyphs.get(word);
   if (specialGlyph) return specialGlyph;
-  const letter = findGreekLetter(word);
+  const letter = findGreekCharacter(word);
   if (letter) {
     return { text: letter, latex: word === 'epsilon' ? '\\varepsilon' : `\\${word}`, speech: word };
   }

@@ -13,6 +13,9 @@ export const FUNCTION_NAMES = [
 ] as const;
 
 export type FunctionName = (typeof FUNCTION_NAMES)[number];
+
+export const TRIGONOMETRIC_FUNCTIONS: readonly string[] = ['sin', 'cos', 'tan'];
+
 export type BinaryOperator = '+' | '-' | '*' | '/' | '^';
 export type DecimalSeparator = '.' | ',';
 
@@ -25,6 +28,8 @@ export type Expression =
   | { type: 'negation'; operand: Expression }
   | { type: 'binary'; operator: BinaryOperator; left: Expression; right: Expression }
   | { type: 'call'; name: FunctionName; argument: Expression };
+
+export type BinaryExpression = Extract<Expression, { type: 'binary' }>;
 
 export interface Equation {
   left: Expression;

@@ -3,8 +3,8 @@ import { findBoundary, type Grid } from './grid';
 
 /** Narrows an interval to 3e-11 of its width. */
 const TERNARY_SEARCH_COUNT = 60;
-/** A smaller relative dip between samples is rounding noise on a flat stretch. */
-const MIN_RELATIVE_DIP = 1e-9;
+/** A less prominent local minimum is rounding noise on a flat stretch. */
+const MIN_RELATIVE_PROMINENCE = 1e-9;
 
 function findMinimum(evaluate: RealFunction, low: number, high: number): number {
   for (let iteration = 0; iteration < TERNARY_SEARCH_COUNT; iteration++) {
@@ -20,8 +20,8 @@ function findSignChange(term: RealFunction, start: number, end: number): number 
   return findBoundary(x => sign * term(x) >= 0, start, end);
 }
 
-/** Searches a dip of |term| between two samples of one sign, which may touch or cross zero. */
-function searchDip(term: RealFunction, low: number, high: number): number[] {
+/** Searches a local minimum of |term| between two samples of one sign, which may touch or cross zero. */
+function searchLocalMinimum(term: RealFunction, low: number, high: number): number[] {
   const sign = Math.sign(term(low));
   const minimum = findMinimum(x => sign * term(x), low, high);
   return sign * term(minimum) < 0
@@ -59,9 +59,9 @@ export function findCriticalPoints(
       } else if (
         signProduct > 0 &&
         beforePrevious / previous > 1 &&
-        (beforePrevious + value) / previous > 2 + MIN_RELATIVE_DIP
+        (beforePrevious + value) / previous > 2 + MIN_RELATIVE_PROMINENCE
       ) {
-        criticalPoints.push(...searchDip(term, x - 2 * step, x));
+        criticalPoints.push(...searchLocalMinimum(term, x - 2 * step, x));
       }
       if (criticalPoints.length >= maxCount) break;
     }

@@ -1,8 +1,13 @@
 // Every operator and function is continuous inside its domain. A curve can therefore only break or
 // end where a "critical term" is zero: a denominator, a radicand, the cosine under a tangent.
-import { evaluateArithmetic, type Expression, listSymbols } from '../expression';
+import {
+  type BinaryExpression,
+  evaluateArithmetic,
+  type Expression,
+  listSymbols,
+} from '../expression';
 
-export interface CriticalTerm {
+interface CriticalTerm {
   expression: Expression;
   /** A zero may be a pole or a jump. Otherwise it can only be an edge of the domain. */
   isSingular: boolean;
@@ -51,11 +56,7 @@ function listCallTerms({ name, argument }: Extract<Expression, { type: 'call' }>
   }
 }
 
-function listOperatorTerms({
-  operator,
-  left,
-  right,
-}: Extract<Expression, { type: 'binary' }>): CriticalTerm[] {
+function listOperatorTerms({ operator, left, right }: BinaryExpression): CriticalTerm[] {
   if (operator === '/') return createTerms(right, true);
   if (operator !== '^') return [];
   const exponent = evaluateArithmetic(right);

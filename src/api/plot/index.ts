@@ -1,6 +1,6 @@
 export { samplePlot } from './samplePlot';
 export type { PlotResult, SampledPlot } from './samplePlot';
-export type { AxisRange, PlotDefinition, PlotPoint } from './types';
+export type { AxisRange, PlotPoint } from './types';
 export {
   DEFAULT_SAMPLE_COUNT,
   MAX_SAMPLE_COUNT,
@@ -8,4 +8,3 @@ export {
   parsePlotExpression,
   validatePlot,
 } from './validatePlot';
-export type { PlotError, PlotOptions } from './validatePlot';

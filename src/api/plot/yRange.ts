@@ -26,7 +26,7 @@ function ensureHeight(range: AxisRange): AxisRange {
 }
 
 /** Widens `range` to cover points[start..end). */
-function coverPoints(
+function extendRange(
   range: AxisRange,
   points: readonly PlotPoint[],
   start: number,
@@ -67,8 +67,8 @@ export function findYRange(segments: readonly Segment[], grid: Grid): AxisRange 
   for (const segment of segments) {
     const { points } = segment;
     const { start, end } = findInterior(segment, grid);
-    interior = coverPoints(interior, points, start, end);
-    spikes = coverPoints(coverPoints(spikes, points, 0, start), points, end, points.length);
+    interior = extendRange(interior, points, start, end);
+    spikes = extendRange(extendRange(spikes, points, 0, start), points, end, points.length);
   }
   const margin = SPIKE_VISIBLE_HEIGHT * (interior.max - interior.min);
   return ensureHeight({

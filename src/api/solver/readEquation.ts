@@ -1,3 +1,4 @@
+import { createResidual, replaceNodes } from '../algebra';
 import {
   type DecimalSeparator,
   type Equation,
@@ -15,28 +16,15 @@ export interface TypedEquation {
 }
 
 /** Gives the spellings of one unknown (`I1`, `I_1`, `I₁`) the name that appeared first. */
-function unifyUnknowns(node: Expression, unknowns: string[]): Expression {
-  switch (node.type) {
-    case 'symbol': {
-      const name = unknowns.find(
-        unknown => unknown === node.name || formatSymbol(unknown) === formatSymbol(node.name),
-      );
-      if (name === undefined) unknowns.push(node.name);
-      return { ...node, name: name ?? node.name };
-    }
-    case 'negation':
-      return { ...node, operand: unifyUnknowns(node.operand, unknowns) };
-    case 'call':
-      return { ...node, argument: unifyUnknowns(node.argument, unknowns) };
-    case 'binary':
-      return {
-        ...node,
-        left: unifyUnknowns(node.left, unknowns),
-        right: unifyUnknowns(node.right, unknowns),
-      };
-    default:
-      return node;
-  }
+function unifyUnknowns(expression: Expression, unknowns: string[]): Expression {
+  return replaceNodes(expression, node => {
+    if (node.type !== 'symbol') return undefined;
+    const name = unknowns.find(
+      unknown => unknown === node.name || formatSymbol(unknown) === formatSymbol(node.name),
+    );
+    if (name === undefined) unknowns.push(node.name);
+    return { ...node, name: name ?? node.name };
+  });
 }
 
 /** Parses `text`, and appends to `unknowns` each of its unknowns that is not there yet. */
@@ -49,6 +37,6 @@ export function readEquation(
   if (parsed.status === 'invalid') return parsed;
   const left = unifyUnknowns(parsed.equation.left, unknowns);
   const right = unifyUnknowns(parsed.equation.right, unknowns);
-  const residual: Expression = { type: 'binary', operator: '-', left, right };
-  return { status: 'ok', equation: { left, right }, residual };
+  const equation = { left, right };
+  return { status: 'ok', equation, residual: createResidual(equation) };
 }

@@ -1,20 +1,14 @@
 // Predicates on the shape of an expression, which select the solving method.
-import { hasOperator, listOperands } from '../algebra';
-import { evaluateArithmetic, type Expression, removeRoundingResidue } from '../expression';
-
-const PERIODIC_FUNCTIONS = ['sin', 'cos', 'tan'];
-
-/** The nodes of `expression` that satisfy `isMatch`, from left to right. */
-export function filterNodes(
-  expression: Expression,
-  isMatch: (node: Expression) => boolean,
-): Expression[] {
-  const descendants = listOperands(expression).flatMap(operand => filterNodes(operand, isMatch));
-  return isMatch(expression) ? [expression, ...descendants] : descendants;
-}
+import { hasOperator, listNodes } from '../algebra';
+import {
+  evaluateArithmetic,
+  type Expression,
+  removeRoundingResidue,
+  TRIGONOMETRIC_FUNCTIONS,
+} from '../expression';
 
 function hasNode(expression: Expression, isMatch: (node: Expression) => boolean): boolean {
-  return isMatch(expression) || listOperands(expression).some(operand => hasNode(operand, isMatch));
+  return listNodes(expression).some(isMatch);
 }
 
 function isUnknown(node: Expression): boolean {
@@ -49,7 +43,7 @@ export function hasIrrationalNode(expression: Expression): boolean {
 /** True if the unknown occurs once and outside every power. */
 export function hasSingleFirstPower(expression: Expression): boolean {
   return (
-    filterNodes(expression, isUnknown).length === 1 &&
+    listNodes(expression).filter(isUnknown).length === 1 &&
     !hasNode(expression, node => hasOperator(node, '^') && hasUnknown(node))
   );
 }
@@ -57,6 +51,6 @@ export function hasSingleFirstPower(expression: Expression): boolean {
 export function hasPeriodicUnknown(expression: Expression): boolean {
   return hasNode(
     expression,
-    node => node.type === 'call' && PERIODIC_FUNCTIONS.includes(node.name) && hasUnknown(node),
+    node => node.type === 'call' && TRIGONOMETRIC_FUNCTIONS.includes(node.name) && hasUnknown(node),
   );
 }

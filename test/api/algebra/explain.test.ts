@@ -42,6 +42,10 @@ test('a root in a later period has that period in its expression', () => {
 test('roots in several periods share an expression with a period index', () => {
   const explanation = explainEquation('y = tan(x)', 'x', { y: 1 }, { min: 0, max: 10 });
   expect(printText(explanation.rearrangements[0])).toBe('arctan y + πk');
+});
+
+test('the period index lists its value at each root', () => {
+  const explanation = explainEquation('y = tan(x)', 'x', { y: 1 }, { min: 0, max: 10 });
   expect(explanation.periodIndex).toEqual({ symbol: 'k', values: [0, 1, 2] });
 });
 

@@ -45,13 +45,14 @@ describe('the force between the Earth and the Moon', () => {
     m_2: '7.346e22 kg',
     r: '3.844e8 m',
   });
-  const working = printWorking('newtons-law-of-gravitation', request);
 
   test('lists the constant with its unit', () => {
+    const working = printWorking('newtons-law-of-gravitation', request);
     expect(working['list-constants']).toEqual(['G = 6.674 × 10⁻¹¹ m³/(kg·s²)']);
   });
 
   test('breaks the wide fraction into two', () => {
+    const working = printWorking('newtons-law-of-gravitation', request);
     expect(working.substitute.slice(0, 2)).toEqual([
       'F = (6.674 × 10⁻¹¹)(5.972 × 10²⁴)/(3.844 × 10⁸)²',
       '× 7.346 × 10²²',

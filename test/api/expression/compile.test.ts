@@ -4,7 +4,7 @@ import { createExpressionText, FUZZ_PARAMETERS } from './arbitraries';
 import { getExpression } from './getExpression';
 
 describe('compileExpression', () => {
-  it.each([
+  test.each([
     ['3*x^2 - 8/x + 1', 2, 9],
     ['log(x)', 1000, 3],
     ['exp(x) - 1', 1e-20, 1e-20],
@@ -30,11 +30,11 @@ describe('compileExpression', () => {
     expect(compileExpression(getExpression(text), 'x')(x)).toBe(expected);
   });
 
-  it('takes every symbol but the variable from values', () => {
+  test('takes every symbol but the variable from values', () => {
     expect(compileExpression(getExpression('m*a'), 'a', { m: 2, a: 100 })(5)).toBe(10);
   });
 
-  it('agrees with evaluateExpression, which folds the whole tree', () => {
+  test('agrees with evaluateExpression, which folds the whole tree', () => {
     fc.assert(
       fc.property(createExpressionText(['x', 'x', '1', '2', '0.5', 'pi']), text => {
         const compiledValue = compileExpression(getExpression(text), 'x')(0.75);
@@ -48,7 +48,7 @@ describe('compileExpression', () => {
 });
 
 describe('evaluateExpression', () => {
-  it.each(['m', 'constructor'])('throws if values lacks %s', name => {
+  test.each(['m', 'constructor'])('throws if values lacks %s', name => {
     expect(() => evaluateExpression(getExpression(name), {})).toThrow(`symbol "${name}"`);
   });
 });

@@ -1,7 +1,7 @@
 import { memoize } from '../../../src/api/expression';
 
 describe('memoize', () => {
-  it.each([
+  test.each([
     ['computes each key once', 'aaba', 'ab'],
     ['evicts the least recently used key', 'abacab', 'abcb'],
   ])('%s', (_, requestedKeys, expectedKeys) => {

@@ -47,13 +47,13 @@ describe.each([
   ['abs(x)', '\\left|x\\right|', '|x|'],
   ['6.67e-11', '6.67 \\times 10^{-11}', '6.67 × 10⁻¹¹'],
 ])('%s', (source, latex, text) => {
-  it(`prints the LaTeX ${latex}`, () =>
+  test(`prints the LaTeX ${latex}`, () =>
     expect(printLatex(getSignedExpression(source))).toBe(latex));
-  it(`prints the text ${text}`, () => expect(printText(getSignedExpression(source))).toBe(text));
+  test(`prints the text ${text}`, () => expect(printText(getSignedExpression(source))).toBe(text));
 });
 
 describe('printLatex', () => {
-  it.each([
+  test.each([
     ['F/m', { F: 10, m: 2 }, '\\frac{10}{2}'],
     ['m*a', { m: 2, a: 5 }, '(2)(5)'],
     ['c^2', { c: 3e8 }, '(3 \\times 10^{8})^2'],
@@ -72,7 +72,7 @@ describe('printLatex', () => {
     );
   });
 
-  it('prints only LaTeX that KaTeX accepts', () => {
+  test('prints only LaTeX that KaTeX accepts', () => {
     const leaves = [
       'x',
       'theta',
@@ -96,7 +96,7 @@ describe('printLatex', () => {
 });
 
 describe('printText', () => {
-  it('prints text that parses back to the same value', () => {
+  test('prints text that parses back to the same value', () => {
     const sources = createExpressionText(
       ['theta', 'theta', 'pi', '2', '3', '0.5'],
       ['sin', 'ln', 'sqrt'],
@@ -118,7 +118,7 @@ describe('printText', () => {
 });
 
 describe('printSpeech', () => {
-  it.each([
+  test.each([
     ['1/2*m*v_0^2', 'one half times m times v sub 0 squared'],
     ['PM*sqrt(a + b)', 'plus or minus the square root of open bracket a plus b close bracket'],
     ['cos(theta)^2', 'cosine squared of theta'],
@@ -131,10 +131,10 @@ describe('printSpeech', () => {
 describe('an equation', () => {
   const equation = getEquation('F = m*a');
 
-  it('prints as LaTeX', () => expect(printEquationLatex(equation)).toBe('F = ma'));
-  it('prints as text', () => expect(printEquationText(equation)).toBe('F = ma'));
+  test('prints as LaTeX', () => expect(printEquationLatex(equation)).toBe('F = ma'));
+  test('prints as text', () => expect(printEquationText(equation)).toBe('F = ma'));
 
-  it('is spoken with the names of its symbols', () => {
+  test('is spoken with the names of its symbols', () => {
     const names = new Map([
       ['F', 'net force'],
       ['m', 'mass'],

@@ -23,13 +23,13 @@ describe.each([
   ['k_B', 'k_{B}', 'k_B', 'kB'],
   ['constructor', 'constructor', '\\mathrm{constructor}', 'constructor'],
 ])('the symbol %s', (name, markup, latex, text) => {
-  it(`has the markup ${markup}`, () => expect(formatSymbol(name)).toBe(markup));
-  it(`has the LaTeX ${latex}`, () => expect(printSymbolLatex(name)).toBe(latex));
-  it(`has the text ${text}`, () => expect(printSymbolText(name)).toBe(text));
+  test(`has the markup ${markup}`, () => expect(formatSymbol(name)).toBe(markup));
+  test(`has the LaTeX ${latex}`, () => expect(printSymbolLatex(name)).toBe(latex));
+  test(`has the text ${text}`, () => expect(printSymbolText(name)).toBe(text));
 });
 
 describe('splitSymbolMarkup', () => {
-  it('gives each part its position', () => {
+  test('gives each part its position', () => {
     expect(splitSymbolMarkup('m_{e}c^{2}')).toEqual([
       { text: 'm', position: 'base' },
       { text: 'e', position: 'subscript' },

@@ -10,12 +10,12 @@ describe.each([50, 400, 401, 2000])('samplePlot with %i samples', samples => {
     return result;
   }
 
-  it('samples a smooth curve evenly from xMin to xMax', () => {
+  test('samples a smooth curve evenly from xMin to xMax', () => {
     const expected = Array.from({ length: samples }, (_, x) => ({ x, y: 2 * x }));
     expect(getPlot('2x', 0, samples - 1).segments).toEqual([expected]);
   });
 
-  it.each([
+  test.each([
     ['tan x', 7],
     ['1/x', 2],
     ['1/x^2', 2],
@@ -33,7 +33,7 @@ describe.each([50, 400, 401, 2000])('samplePlot with %i samples', samples => {
     expect(getPlot(expression).segments).toHaveLength(segmentCount);
   });
 
-  it.each([
+  test.each([
     'atan(1e9x)',
     'x^(1/5)',
     'x/sqrt(x^2+1e-12)',
@@ -45,14 +45,14 @@ describe.each([50, 400, 401, 2000])('samplePlot with %i samples', samples => {
     expect(getPlot(expression).segments).toHaveLength(1);
   });
 
-  it.each([1.7, 1000])('reaches both edges of a semicircle within ±%d', xMax => {
+  test.each([1.7, 1000])('reaches both edges of a semicircle within ±%d', xMax => {
     const [points] = getPlot('sqrt(1-x^2)', -xMax, xMax).segments;
     expect([points[0], points.at(-1)]).toEqual(
       [-1, 1].map(x => ({ x: expect.closeTo(x, 9), y: expect.closeTo(0, 5) })),
     );
   });
 
-  it.each([
+  test.each([
     ['tan x', -10, 10],
     ['1/x', -10, 10],
     ['1/x', 1e-9, 1],
@@ -61,7 +61,7 @@ describe.each([50, 400, 401, 2000])('samplePlot with %i samples', samples => {
     expect(getPlot(expression, xMin, xMax).yRange?.max).toBeLessThan(50);
   });
 
-  it.each([
+  test.each([
     ['e^x', 0, 20],
     ['1/(x^2+1e-8)', -1, 1],
     ['sqrt(x)*e^(-x)', -1, 300],
@@ -72,7 +72,7 @@ describe.each([50, 400, 401, 2000])('samplePlot with %i samples', samples => {
     expect(yRange?.max).toBe(Math.max(...segments.flat().map(point => point.y)));
   });
 
-  it.each([
+  test.each([
     ['4', { min: 2, max: 6 }],
     ['0', { min: -1, max: 1 }],
     ['2^-112', { min: 2 ** -113, max: 3 * 2 ** -113 }],
@@ -83,7 +83,7 @@ describe.each([50, 400, 401, 2000])('samplePlot with %i samples', samples => {
 });
 
 describe('samplePlot', () => {
-  it('returns only finite, ordered points within the range for any text', () => {
+  test('returns only finite, ordered points within the range for any text', () => {
     const texts = fc.oneof(
       randomText,
       createExpressionText(['x', 'x', 'x', '0', '1', '2', '1e300', '1e-34']),
@@ -116,7 +116,7 @@ describe('samplePlot', () => {
   });
 });
 
-it('bounds the evaluations of 49 nested tangents', () => {
+test('bounds the evaluations of 49 nested tangents', () => {
   const cosine = Math.cos;
   let callCount = 0;
   // A jest.fn would record the arguments of millions of calls.

@@ -3,11 +3,11 @@ import { validatePlot } from '../../../src/api/plot';
 const VALID_PLOT = { expression: 'sin(x)', xMin: 0, xMax: 1, samples: 400 };
 
 describe('validatePlot', () => {
-  it.each(['X²', 'y = 2x', 'Y=2', 'f(x) = sin x'])('accepts %s', expression => {
+  test.each(['X²', 'y = 2x', 'Y=2', 'f(x) = sin x'])('accepts %s', expression => {
     expect(validatePlot({ ...VALID_PLOT, expression })).toEqual([]);
   });
 
-  it.each(
+  test.each(
     [
       [{ expression: 'y = 2t' }, { field: 'expression', reason: 'unknown-symbol', position: 6 }],
       [{ expression: 'x = 2' }, { field: 'expression', reason: 'unexpected-equals' }],
@@ -27,7 +27,7 @@ describe('validatePlot', () => {
     expect(validatePlot({ ...VALID_PLOT, ...overrides })).toMatchObject([error]);
   });
 
-  it('reports every invalid field at once', () => {
+  test('reports every invalid field at once', () => {
     const errors = validatePlot({ expression: '', xMin: 1, xMax: 0, samples: 0 });
     expect(errors.map(error => error.field)).toEqual(['expression', 'range', 'samples']);
   });

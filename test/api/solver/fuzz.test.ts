@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { solveEquation, solveSystem } from '../../../src/api/solver';
 import { FUZZ_PARAMETERS } from '../expression/arbitraries';
 import {
   EQUATION_ARBITRARIES,
@@ -20,3 +21,19 @@ test.each(Object.entries(SYSTEM_ARBITRARIES))(
     fc.assert(fc.property(arbitrary, hasValidValues), FUZZ_PARAMETERS);
   },
 );
+
+// The properties above also hold for a solver that refuses every input.
+test.each([
+  ['grammar-built equations', 0.3, EQUATION_ARBITRARIES['grammar-built equations'], solveEquation],
+  [
+    'mostly rational equations',
+    0.3,
+    EQUATION_ARBITRARIES['mostly rational equations'],
+    solveEquation,
+  ],
+  ['linear systems', 0.1, SYSTEM_ARBITRARIES['linear equations'], solveSystem],
+])('the solved share of %s exceeds %d', (_name, minShare, arbitrary, solveInput) => {
+  const inputs = fc.sample(arbitrary, { ...FUZZ_PARAMETERS, numRuns: 60 });
+  const solvedInputs = inputs.filter(input => solveInput(input).status === 'solved');
+  expect(solvedInputs.length / inputs.length).toBeGreaterThan(minShare);
+});

@@ -1,10 +1,9 @@
-// These properties use no Jest globals, so that a long run can also be bundled as a Node script.
 import fc from 'fast-check';
 // The single-file build loads much faster under Jest than the package's entry point.
 import { complex } from 'mathjs/lib/browser/math.js';
+import { listNodes } from '../../../src/api/algebra';
 import { evaluateExpression, listSymbols, parseEquation } from '../../../src/api/expression';
 import { solveEquation, solveSystem } from '../../../src/api/solver';
-import { filterNodes } from '../../../src/api/solver/structure';
 import { createExpressionText, randomText } from '../expression/arbitraries';
 
 const TOLERANCE = 1e-9;
@@ -28,20 +27,20 @@ function evaluateAt(node, unknown, point) {
 
 /** True if a divisor changes by half of its size within `TOLERANCE` of `point`. */
 function isBesidePole(residual, unknown, point) {
-  return filterNodes(residual, node => node.operator === '/').some(({ right }) => {
-    const divisor = evaluateAt(right, unknown, point);
-    const change = evaluateAt(right, unknown, point.mul(1 + TOLERANCE)).sub(divisor);
-    return change.abs() > divisor.abs() / 2;
-  });
+  return listNodes(residual)
+    .filter(node => node.operator === '/')
+    .some(({ right }) => {
+      const divisor = evaluateAt(right, unknown, point);
+      const change = evaluateAt(right, unknown, point.mul(1 + TOLERANCE)).sub(divisor);
+      return change.abs() > divisor.abs() / 2;
+    });
 }
 
 /** The residual must be small beside the equation's terms, or beside its change near the root. */
 function isSatisfiedBy({ left, right }, unknown, root) {
   const residual = { type: 'binary', operator: '-', left, right };
   const point = complex(root.real, root.imaginary);
-  const magnitudes = filterNodes(residual, () => true).map(node =>
-    evaluateAt(node, unknown, point).abs(),
-  );
+  const magnitudes = listNodes(residual).map(node => evaluateAt(node, unknown, point).abs());
   // Doubles cannot check a root at which a term overflows, or beside a domain edge or a pole.
   if (!magnitudes.every(Number.isFinite) || isBesidePole(residual, unknown, point)) return true;
   const value = evaluateAt(residual, unknown, point);
@@ -66,7 +65,7 @@ export function hasValidValues(inputs: string[]) {
   if (!values) return true;
   const equations = inputs.flatMap(input => parseEquation(input).equation ?? []);
   const isSatisfied = ({ left, right }) => {
-    const nodes = [left, right].flatMap(side => filterNodes(side, () => true));
+    const nodes = [left, right].flatMap(listNodes);
     const scale = Math.max(...nodes.map(node => Math.abs(evaluateExpression(node, values))));
     const difference = evaluateExpression(left, values) - evaluateExpression(right, values);
     return !Number.isFinite(scale) || Math.abs(difference) <= TOLERANCE * scale;
@@ -88,6 +87,12 @@ export const SYSTEM_ARBITRARIES = {
     fc
       .tuple(createExpressionText(CONSTANTS), createEquationText(['x', 'y']))
       .map(([coefficient, equation]) => `${coefficient} * x + y + ${equation}`),
+    { minLength: 2, maxLength: 2 },
+  ),
+  'linear equations': fc.array(
+    fc
+      .array(createExpressionText(CONSTANTS), { minLength: 3, maxLength: 3 })
+      .map(([a, b, c]) => `${a} * x + ${b} * y = ${c}`),
     { minLength: 2, maxLength: 2 },
   ),
 };

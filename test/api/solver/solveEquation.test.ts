@@ -102,6 +102,7 @@ describe('other equations', () => {
     ['0.5x/x/x = cos((x - x)/1.6e-19) + sqrt(2)', [0.5 / (1 + SQRT2)]],
     ['atan(1.6e-19 + x - x)/x^3 = 1', [Math.cbrt(1.6e-19)]],
     ['ln(x)^(2 + 1.6e-19) = 1', [Math.E]],
+    ['(-x)^x + sqrt(2)/sqrt(2) - x = 3', [-1]],
     ['sin(x) = 1', [-1.5 * PI, PI / 2, 2.5 * PI]],
   ])('%s has the real roots %j', (input, expected) => {
     const expectedRoots = expected.map(real => createRoot(real));

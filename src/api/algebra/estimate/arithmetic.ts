@@ -22,7 +22,7 @@ export const MIN_NORMAL = 2 ** -1022;
 /** 2^27 + 1, which splits a double into two halves whose products are exact. */
 const SPLIT_FACTOR = 134217729;
 
-// These three are compared by identity.
+// `UNDEFINED`, `NOT_REAL` and `UNDERFLOW` are sentinels: compare them by identity and never copy them.
 /** A division by zero or a pole. */
 export const UNDEFINED: Estimate = { value: NaN, low: 0, error: NaN };
 /** An argument outside the real domain of its function. */

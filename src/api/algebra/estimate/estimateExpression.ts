@@ -1,10 +1,11 @@
 import {
+  type BinaryExpression,
   type BinaryOperator,
   type Expression,
   findOddDenominatorFraction,
   type SymbolValues,
 } from '../../expression';
-import { type BinaryExpression, containsSymbol, createSymbol, replaceNodes } from '../tree';
+import { containsSymbol, createSymbol, replaceNodes } from '../tree';
 import {
   addEstimates,
   createExact,

@@ -1,4 +1,5 @@
 import { type Equation, type Expression, memoize } from '../../expression';
+import { listDistinctBy } from '../lists';
 import { isWithinBounds, MAX_ROOT_COUNT, sortDistinct, takeByMagnitude } from '../selectRoots';
 import { executePlan, MAX_BRANCH_COUNT } from '../symbolic/executePlan';
 import { createPlan, type Plan } from '../symbolic/plan';
@@ -18,6 +19,7 @@ import { compileResidual } from './residual';
 import { listRoots, scanGrid } from './scan';
 
 const MAX_CONDITION_COUNT = 8;
+/** One for each listed root, plus a margin for those just beyond each end of the list. */
 export const MAX_BREAKPOINT_COUNT = MAX_ROOT_COUNT + 4;
 const MAX_CACHED_EQUATIONS = 4;
 const MAX_CACHED_UNKNOWNS = 4;
@@ -69,11 +71,9 @@ function planConditions(
   const conditions = nodes
     .flatMap(listConditions)
     .filter(({ left }) => containsSymbol(left, unknown));
-  const conditionsByKey = new Map(
-    conditions.map(condition => [serializeExpression(createResidual(condition)), condition]),
-  );
-  const equations = Array.from(conditionsByKey.values()).slice(0, MAX_CONDITION_COUNT);
-  return equations.map(equation => ({ equation, plan: createPlan(equation, unknown) }));
+  return listDistinctBy(conditions, condition => serializeExpression(createResidual(condition)))
+    .slice(0, MAX_CONDITION_COUNT)
+    .map(equation => ({ equation, plan: createPlan(equation, unknown) }));
 }
 
 const getConditionPlanner = memoize((equation: Equation) => {

@@ -1,3 +1,4 @@
+import { listIntegers } from '../lists';
 import type { Problem } from '../types';
 import type { Feature } from './scan';
 
@@ -7,10 +8,6 @@ const DENSE_POINTS_PER_DECADE = 4;
 const MAX_EXPONENT = 300;
 const SPARSE_DECADES_PER_POINT = 15;
 const UNIFORM_CELL_COUNT = 64;
-
-function listIntegers(first: number, last: number): number[] {
-  return Array.from({ length: last - first + 1 }, (_, offset) => first + offset);
-}
 
 let logarithmicGrid: number[] | undefined;
 
@@ -39,9 +36,9 @@ export function createUniformGrid(start: number, end: number, cellCount: number)
   return [...listIntegers(0, cellCount - 1).map(index => start + index * cellWidth), end];
 }
 
-/** `centre`, and points that close in on it from both sides. */
-export function createCluster(centre: number): number[] {
-  return CLUSTER_RATIOS.map(ratio => centre * ratio);
+/** `center`, and points that close in on it from both sides. */
+export function createCluster(center: number): number[] {
+  return CLUSTER_RATIOS.map(ratio => center * ratio);
 }
 
 /** A signed logarithmic grid over the bounds, with clusters of points at them and `breakpoints`. */

@@ -6,7 +6,7 @@ const { abs, max, sign, sqrt } = Math;
 const MAX_ITERATIONS = 200;
 const MAX_SECANT_ITERATIONS = 14;
 const GOLDEN_SECTION = (3 - sqrt(5)) / 2;
-const MINIMUM_TOLERANCE = 1e-12;
+const MINIMIZER_TOLERANCE = 1e-12;
 /** From this iteration on, a minimum that is flat and far from 0 is abandoned. */
 const MIN_SECTION_ITERATIONS = 10;
 const FLATNESS_RATIO = 1.1;
@@ -52,7 +52,7 @@ function narrowBracket(evaluate: RealFunction, start: number, end: number): [num
     const probeValue = evaluate(probe);
     if (probe === start || probe === end || !Number.isFinite(probeValue)) break;
     if (probeValue === 0) return [probe, probe];
-    if (probeValue > 0 === endValue > 0) {
+    if (sign(probeValue) === sign(endValue)) {
       startValue /= 2;
     } else {
       start = end;
@@ -85,7 +85,7 @@ export function findMinimumNearZero(
   let endValue = evaluate(end);
   const deepValue = DEEP_MINIMUM_RATIO * max(startValue, endValue);
   for (let iteration = 0; iteration < MAX_ITERATIONS; iteration += 1) {
-    if (end - start <= MINIMUM_TOLERANCE * abs(middle)) break;
+    if (end - start <= MINIMIZER_TOLERANCE * abs(middle)) break;
     const isFlat =
       middleValue > deepValue && max(startValue, endValue) < FLATNESS_RATIO * middleValue;
     if (isFlat && iteration >= MIN_SECTION_ITERATIONS) return undefined;

@@ -4,7 +4,7 @@ import { isIsolatedRoot, type Residual } from './residual';
 const { abs, max, sign } = Math;
 
 /** A sample must be below a neighbour by this ratio to be a local minimum rather than noise. */
-const MINIMUM_PROMINENCE = 1 + 1e-12;
+const MIN_PROMINENCE_RATIO = 1 + 1e-12;
 /** A root with a larger estimated relative error is refined in double-double arithmetic. */
 const ROOT_TOLERANCE = 1e-12;
 
@@ -70,7 +70,7 @@ function resolveMinimum(residual: Residual, bracket: readonly number[]): FoundPo
 }
 
 function resolveDomainEdge(residual: Residual, inside: number, outside: number): FoundPoint[] {
-  const [x] = bisectBoundary(at => !Number.isNaN(residual.evaluate(at)), inside, outside);
+  const [x] = bisectBoundary(point => !Number.isNaN(residual.evaluate(point)), inside, outside);
   return [{ kind: isIsolatedRoot(residual, x) ? 'root' : 'singularity', x }];
 }
 
@@ -103,9 +103,13 @@ export function scanGrid(residual: Residual, points: readonly number[]): Feature
       const middle = points[Math.floor((previousIndex + index) / 2)];
       addFeatures(resolveMinimum(residual, [start, middle, end]), previousIndex, index);
     } else if (hasSameSign) {
-      const fall = previous / sample;
-      const rise = index < lastIndex ? samples[index + 1] / sample : 0;
-      if (fall > 1 && rise >= 1 && max(fall, rise) > MINIMUM_PROMINENCE) {
+      const previousRatio = previous / sample;
+      const nextRatio = index < lastIndex ? samples[index + 1] / sample : 0;
+      if (
+        previousRatio > 1 &&
+        nextRatio >= 1 &&
+        max(previousRatio, nextRatio) > MIN_PROMINENCE_RATIO
+      ) {
         const bracket = [start, end, points[index + 1]];
         addFeatures(resolveMinimum(residual, bracket), previousIndex, index + 1);
       }

@@ -19,6 +19,7 @@ import {
 import { listRoots, scanGrid } from './scan';
 
 const INTERVAL_SAMPLE_COUNT = 16;
+const MULTIPLE_ROOT_DIGITS = 4;
 /** An irrational fraction, so that a point between two roots is not a third root by symmetry. */
 const INTERIOR_FRACTION = Math.SQRT1_2;
 
@@ -86,6 +87,13 @@ function mergeRoots(residual: Residual, exactRoots: number[], scannedRoots: numb
   return roots;
 }
 
+/** A triple root satisfies the equation within rounding whatever its last ten digits are. */
+function roundMultipleRoot({ classifyPoint }: Residual, x: number): number {
+  const rounded = Number(x.toPrecision(MULTIPLE_ROOT_DIGITS));
+  const interiorPoint = x + INTERIOR_FRACTION * (rounded - x);
+  return classifyPoint(rounded) === 'root' && classifyPoint(interiorPoint) === 'root' ? rounded : x;
+}
+
 /** Searches the range of `problem`. `bounds` are the unknown's own, which may be narrower. */
 export function searchRoots(problem: Problem, bounds: number[]): SearchOutcome | 'indeterminate' {
   const residual = compileResidual(problem, createBudget());
@@ -116,8 +124,9 @@ export function searchRoots(problem: Problem, bounds: number[]): SearchOutcome |
   const exactRoots = findExactRoots(residual, breakpoints, bounds).filter(
     x => rootIntervals.length > 0 || !isCancellationArtifact(residual, x),
   );
+  const roots = mergeRoots(residual, exactRoots, [...scannedRoots, ...representatives]);
   return {
-    roots: mergeRoots(residual, exactRoots, [...scannedRoots, ...representatives]),
+    roots: roots.map(root => roundMultipleRoot(residual, root)),
     isTruncated: !isComplete || rootIntervals.length > 0,
     isComplete,
   };

@@ -1,5 +1,6 @@
 import { type Expression, memoize } from '../../expression';
 import { createScope } from '../estimate/estimateExpression';
+import { listDistinctBy } from '../lists';
 import { sortDistinct } from '../selectRoots';
 import { type Derivation, findSolution } from '../solve';
 import { findKnownFailure } from '../symbolic/failures';
@@ -7,7 +8,12 @@ import { getPlan, type Plan } from '../symbolic/plan';
 import type { Contradiction } from '../symbolic/types';
 import { createResidual } from '../tree';
 import type { EquationRequest } from '../types';
-import { choosePeriodIndexSymbol, type Pattern, rearrangePattern } from './rearrangePattern';
+import {
+  choosePeriodIndexSymbol,
+  type Pattern,
+  type RearrangementOptions,
+  rearrangePattern,
+} from './rearrangePattern';
 import type { DisplayHints } from './types';
 
 const MAX_CACHED_EQUATIONS = 8;
@@ -27,11 +33,12 @@ export interface Explanation {
   contradictions: Contradiction[];
 }
 
+/** `optionsJson` is the cache key, because `memoize` compares keys by identity. */
 function createRearranger(hints: DisplayHints, plan: Plan): (optionsJson: string) => Expression {
-  return memoize(
-    json => rearrangePattern(plan, hints, JSON.parse(json)),
-    MAX_CACHED_REARRANGEMENTS,
-  );
+  return memoize(optionsJson => {
+    const options: RearrangementOptions = JSON.parse(optionsJson);
+    return rearrangePattern(plan, hints, options);
+  }, MAX_CACHED_REARRANGEMENTS);
 }
 
 const getRearrangers = memoize(
@@ -52,7 +59,7 @@ function mergeSignedPatterns(patterns: Pattern[]): Pattern[] {
     }
     return pattern;
   });
-  return Array.from(new Map(merged.map(pattern => [JSON.stringify(pattern), pattern])).values());
+  return listDistinctBy(merged, pattern => JSON.stringify(pattern));
 }
 
 /** The step whose period index varies among more than two `derivations`, or -1. */

@@ -31,27 +31,37 @@ function writeFactors(
 }
 
 /** A factor with a fraction of its own follows the main fraction: ½ arcsin(gR/v²). */
-function createFraction(upper: Expression[], lower: Expression[]): Expression {
-  if (lower.length === 0) return createProduct(upper);
-  const trailing = lower.some(containsFraction) ? [] : upper.filter(containsFraction);
-  const numerator = createProduct(upper.filter(factor => !trailing.includes(factor)));
-  return createProduct([createBinary(numerator, '/', createProduct(lower)), ...trailing]);
+function createFraction(
+  numeratorExpressions: Expression[],
+  denominatorExpressions: Expression[],
+): Expression {
+  if (denominatorExpressions.length === 0) return createProduct(numeratorExpressions);
+  const trailing = denominatorExpressions.some(containsFraction)
+    ? []
+    : numeratorExpressions.filter(containsFraction);
+  const numerator = createProduct(
+    numeratorExpressions.filter(factor => !trailing.includes(factor)),
+  );
+  return createProduct([
+    createBinary(numerator, '/', createProduct(denominatorExpressions)),
+    ...trailing,
+  ]);
 }
 
 function layOutProduct(term: Term, context: LayoutContext): SignedExpression {
   const { numerator, denominator, factors: signedFactors } = distributeSigns(term, context);
   const factors = signedFactors.filter(factor => !isPlusMinus(factor));
-  const upperFactors = factors.filter(factor => factor.exponent > 0);
-  const lowerFactors = factors
+  const numeratorFactors = factors.filter(factor => factor.exponent > 0);
+  const denominatorFactors = factors
     .filter(factor => factor.exponent < 0)
     .map(({ base, exponent }) => ({ base, exponent: -exponent }));
-  const upper = writeFactors(Math.abs(numerator), upperFactors, context);
-  const lower = writeFactors(denominator, lowerFactors, context);
+  const numeratorExpressions = writeFactors(Math.abs(numerator), numeratorFactors, context);
+  const denominatorExpressions = writeFactors(denominator, denominatorFactors, context);
 
   return {
     isNegative: numerator < 0,
     hasPlusMinus: factors.length < signedFactors.length,
-    magnitude: createFraction(upper, lower),
+    magnitude: createFraction(numeratorExpressions, denominatorExpressions),
   };
 }
 

@@ -1,3 +1,4 @@
+import { listDistinctBy } from '../lists';
 import {
   createRadical,
   createTerm,
@@ -67,13 +68,13 @@ function createRoot(radicand: Term, index: number, context: LayoutContext): Term
 export function takeRoot(radicand: Term, index: number, context: LayoutContext): Term {
   if (radicand.numerator === 0) return radicand;
   const extractable = findExtractableRoot(radicand, index, context);
-  const upperFactors = extractable.factors.filter(factor => factor.exponent > 0);
-  const extractions = [extractable, createTerm(extractable.numerator, 1, upperFactors)];
+  const numeratorFactors = extractable.factors.filter(factor => factor.exponent > 0);
+  const extractions = [extractable, createTerm(extractable.numerator, 1, numeratorFactors)];
   // Of equally simple forms, the root of a monomial stays whole and the root of a sum does not.
   const hasSum = radicand.factors.some(({ base, exponent }) => base.kind === 'sum' && exponent > 0);
   const outerTerms = hasSum ? [...extractions, createTerm(1)] : [createTerm(1), ...extractions];
-  const distinctTerms = new Map(outerTerms.map(outer => [JSON.stringify(outer), outer])).values();
-  const roots = Array.from(distinctTerms, outer =>
+  const distinctTerms = listDistinctBy(outerTerms, outer => JSON.stringify(outer));
+  const roots = distinctTerms.map(outer =>
     multiplyTerms(
       outer,
       createRoot(divideTerms(radicand, raiseTerm(outer, index)), index, context),

@@ -20,6 +20,11 @@ const PERIOD_INDEX_SYMBOLS = ['k', 'j', 'k_int'];
 /** A path through a plan, in which a branch without `sign` or `periodIndex` keeps its symbol. */
 export type Pattern = readonly Branch[];
 
+export interface RearrangementOptions {
+  pattern: Pattern;
+  negativeSymbols: string[];
+}
+
 export function choosePeriodIndexSymbol({ equation }: DisplayHints): string {
   const usedSymbols = listSymbols(createResidual(equation));
   return PERIOD_INDEX_SYMBOLS.filter(symbol => !usedSymbols.includes(symbol))[0];
@@ -47,7 +52,7 @@ function composeInverses(
 export function rearrangePattern(
   plan: Plan,
   hints: DisplayHints,
-  { pattern, negativeSymbols }: { pattern: Pattern; negativeSymbols: string[] },
+  { pattern, negativeSymbols }: RearrangementOptions,
 ): Expression {
   const periodIndexSymbol = choosePeriodIndexSymbol(hints);
   const residual = createResidual(hints.equation);
@@ -65,6 +70,7 @@ export function rearrangePattern(
 
   const plusMinus = createSymbol(PLUS_MINUS_SYMBOL);
   const expression = simplifyWithSign(plusMinus);
+  // A leading ∓ is rewritten as ±; only the printer resolves nested signs.
   const startsWithMinusPlus = /^[^±]*∓/.test(printText(expression));
   return startsWithMinusPlus ? simplifyWithSign(createNegation(plusMinus)) : expression;
 }

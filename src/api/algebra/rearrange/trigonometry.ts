@@ -25,7 +25,7 @@ function contractCosineSquare(node: Expression): Expression | undefined {
 
 /** `simplifyExpression`, with the trigonometric identities that shorten its result. */
 export function simplifyWithIdentities(expression: Expression, context: LayoutContext): Expression {
-  const forms = listNodes(expression).some(expandTangent)
+  const forms = listNodes(expression).some(node => node.type === 'call' && node.name === 'tan')
     ? [expression, replaceNodes(expression, expandTangent)]
     : [expression];
   const simplifiedForms = forms.map(form => simplifyExpression(form, context));

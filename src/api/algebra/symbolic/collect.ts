@@ -105,9 +105,15 @@ function createQuadraticOperands(a: Term, b: Term, c: Term): Step['operands'] {
   const squaredFactors = discriminant.factors
     .filter(factor => factor.exponent >= 2)
     .map(({ base, exponent }) => ({ base, exponent: Math.floor(exponent / 2) }));
-  const q = createTerm(1, 1, squaredFactors);
-  const d = multiplyTerms(discriminant, raiseTerm(q, -2));
-  return { a: writeTerm(a), b: writeTerm(b), c: writeTerm(c), d: writeTerm(d), q: writeTerm(q) };
+  const squareFactorRoot = createTerm(1, 1, squaredFactors);
+  const reducedDiscriminant = multiplyTerms(discriminant, raiseTerm(squareFactorRoot, -2));
+  return {
+    a: writeTerm(a),
+    b: writeTerm(b),
+    c: writeTerm(c),
+    d: writeTerm(reducedDiscriminant),
+    q: writeTerm(squareFactorRoot),
+  };
 }
 
 function collectPolynomial(form: KernelForm, target: Expression): Step[] | undefined {

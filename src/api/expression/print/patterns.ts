@@ -1,4 +1,4 @@
-import type { Expression } from '../types';
+import { type Expression, TRIGONOMETRIC_FUNCTIONS } from '../types';
 import type { NamedFunction } from './notation';
 
 /** A call that prints as a word, possibly with a power after the word: `cos²θ`. */
@@ -7,8 +7,6 @@ export interface NamedCall {
   argument: Expression;
   power?: number;
 }
-
-export const TRIGONOMETRIC_FUNCTIONS = ['sin', 'cos', 'tan'];
 
 export function findNamedCall(expression: Expression): NamedCall | undefined {
   if (expression.type === 'call') {

@@ -1,5 +1,5 @@
 // Decides brackets, signs and multiplication signs for every notation.
-import type { Expression } from '../types';
+import { type BinaryExpression, type Expression, TRIGONOMETRIC_FUNCTIONS } from '../types';
 import {
   addBrackets,
   delimitOperand,
@@ -13,15 +13,8 @@ import {
   printNumber,
   requirePrecedence,
 } from './fragment';
-import {
-  findLiteralFraction,
-  findNamedCall,
-  type NamedCall,
-  TRIGONOMETRIC_FUNCTIONS,
-} from './patterns';
+import { findLiteralFraction, findNamedCall, type NamedCall } from './patterns';
 import { combineSigns, splitSign } from './signs';
-
-type Binary = Extract<Expression, { type: 'binary' }>;
 
 const EULER_NUMBER: Expression = { type: 'constant', name: 'e' };
 
@@ -29,7 +22,11 @@ function printTerm(term: Expression, context: PrintContext): string {
   return requirePrecedence(printNode(term, context), PRECEDENCE.quotient, context).text;
 }
 
-function printSum({ left, right }: Binary, operator: '+' | '-', context: PrintContext): Fragment {
+function printSum(
+  { left, right }: BinaryExpression,
+  operator: '+' | '-',
+  context: PrintContext,
+): Fragment {
   const leftFragment = printNode(left, context);
   const signedRight = splitSign(right);
   const sign = combineSigns(operator, signedRight.sign);
@@ -38,7 +35,11 @@ function printSum({ left, right }: Binary, operator: '+' | '-', context: PrintCo
   return { ...leftFragment, text, precedence: PRECEDENCE.sum };
 }
 
-function printProduct(product: Binary, context: PrintContext, placement: Placement): Fragment {
+function printProduct(
+  product: BinaryExpression,
+  context: PrintContext,
+  placement: Placement,
+): Fragment {
   const factors = listFactors(product);
   const fragments = factors.map((factor, index) => {
     const isLast = index === factors.length - 1;
@@ -59,7 +60,7 @@ function printProduct(product: Binary, context: PrintContext, placement: Placeme
   return { ...fragments[0], text, precedence: PRECEDENCE.product };
 }
 
-function printInlineQuotient({ left, right }: Binary, context: PrintContext): Fragment {
+function printInlineQuotient({ left, right }: BinaryExpression, context: PrintContext): Fragment {
   const { notation } = context;
   const numerator = requirePrecedence(
     printNode(left, context, { isFollowed: true }),
@@ -78,7 +79,7 @@ function printInlineQuotient({ left, right }: Binary, context: PrintContext): Fr
   return { ...numerator, text, precedence: PRECEDENCE.quotient };
 }
 
-function printQuotient(quotient: Binary, context: PrintContext): Fragment {
+function printQuotient(quotient: BinaryExpression, context: PrintContext): Fragment {
   const { notation, isExponent } = context;
   const fractionName = notation.fractionNames?.get(findLiteralFraction(quotient) ?? '');
   if (fractionName) return { text: fractionName, precedence: PRECEDENCE.factor };
@@ -175,7 +176,11 @@ function printNamedCall(
   return { text, precedence: PRECEDENCE.factor };
 }
 
-function printBinary(expression: Binary, context: PrintContext, placement: Placement): Fragment {
+function printBinary(
+  expression: BinaryExpression,
+  context: PrintContext,
+  placement: Placement,
+): Fragment {
   switch (expression.operator) {
     case '*':
       return printProduct(expression, context, placement);

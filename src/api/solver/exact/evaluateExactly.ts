@@ -1,4 +1,4 @@
-import { evaluateArithmetic, type Expression } from '../../expression';
+import { type BinaryExpression, evaluateArithmetic, type Expression } from '../../expression';
 import type { TypedEquation } from '../readEquation';
 import { RefusalException } from '../refusal';
 import { findIntegerValue, hasUnknown } from '../structure';
@@ -14,8 +14,6 @@ export interface Arithmetic<Value> {
   add: (left: Value, right: Value) => Value;
   multiply: (left: Value, right: Value) => Value;
 }
-
-type BinaryExpression = Extract<Expression, { type: 'binary' }>;
 
 /** Evaluates a `residual` that satisfies `isRationalInUnknowns`. Throws RefusalException. */
 export function evaluateExactly<Value>(

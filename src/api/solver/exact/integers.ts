@@ -5,13 +5,13 @@ const MAX_INTEGER = 1n << 4096n;
 /** Enough digits for the decimal-to-double conversion to round correctly. */
 const QUOTIENT_DIGIT_COUNT = 40;
 
-export function getMagnitude(value: bigint): bigint {
+export function getAbsoluteValue(value: bigint): bigint {
   return value < 0n ? -value : value;
 }
 
 /** The bit length of `value`, rounded up to a multiple of 4. */
 export function estimateBitLength(value: bigint): number {
-  return 4 * getMagnitude(value).toString(16).length;
+  return 4 * getAbsoluteValue(value).toString(16).length;
 }
 
 /** 10^`exponent`, or 1 if `exponent` is negative. */
@@ -27,11 +27,11 @@ export function findIntegerGcd(left: bigint, right: bigint): bigint {
     dividend = divisor;
     divisor = remainder;
   }
-  return getMagnitude(dividend);
+  return getAbsoluteValue(dividend);
 }
 
 export function assertWithinSizeLimit(value: bigint): void {
-  if (getMagnitude(value) > MAX_INTEGER) throw new RefusalException('too-many-digits');
+  if (getAbsoluteValue(value) > MAX_INTEGER) throw new RefusalException('too-many-digits');
 }
 
 /** The double nearest to the quotient, which is 0 or an infinity outside the range of doubles. */

@@ -5,7 +5,7 @@
  * by more than its own size is a residue.
  */
 import { convertToDecimal, type Decimal, snapToShortDecimal } from './decimals';
-import { getMagnitude, getPowerOfTen } from './integers';
+import { getAbsoluteValue, getPowerOfTen } from './integers';
 
 export interface Variants<Value> {
   nominal: Value;
@@ -24,7 +24,7 @@ const PERTURBATION_WEIGHTS = [16, -600, 2170, 173, -1390, -71];
 
 function readNominalConstant(value: number): Decimal {
   const { mantissa, exponent } = convertToDecimal(snapToShortDecimal(value));
-  const padding = Math.max(0, MANTISSA_DIGIT_COUNT - String(getMagnitude(mantissa)).length);
+  const padding = Math.max(0, MANTISSA_DIGIT_COUNT - String(getAbsoluteValue(mantissa)).length);
   return { mantissa: mantissa * getPowerOfTen(padding), exponent: exponent - padding };
 }
 
@@ -46,5 +46,5 @@ export function createConstantReaders(): Variants<ConstantReader> {
 }
 
 export function isZeroWithinRounding({ nominal, perturbed }: Variants<bigint>): boolean {
-  return getMagnitude(nominal) <= getMagnitude(nominal - perturbed);
+  return getAbsoluteValue(nominal) <= getAbsoluteValue(nominal - perturbed);
 }

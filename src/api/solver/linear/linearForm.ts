@@ -34,7 +34,7 @@ function scaleForm(form: LinearForm, factor: Fraction): LinearForm {
 }
 
 /** Most terms are 0, and each operation on a fraction reduces it with BigInt divisions. */
-function addTerms(left: Fraction, right: Fraction): Fraction {
+function addFractions(left: Fraction, right: Fraction): Fraction {
   if (left.n === 0n) return right;
   return right.n === 0n ? left : checkSize(left.add(right));
 }
@@ -59,7 +59,7 @@ function expandLinearEquation(
       divisors.push(divisor);
       return createConstantForm(divisor.inverse());
     },
-    add: (left, right) => left.map((term, index) => addTerms(term, right[index])),
+    add: (left, right) => left.map((term, index) => addFractions(term, right[index])),
     multiply: (left, right) =>
       isConstant(left)
         ? scaleForm(right, requireConstant(left))

@@ -49,12 +49,12 @@ function divideSynthetically(
 
 function listTaylorCoefficients(
   coefficients: readonly Complex[],
-  centre: Complex,
+  center: Complex,
   precision: bigint,
 ): Complex[] {
   if (coefficients.length === 0) return [];
-  const [remainder, ...quotient] = divideSynthetically(coefficients, centre, precision);
-  return [remainder, ...listTaylorCoefficients(quotient, centre, precision)];
+  const [remainder, ...quotient] = divideSynthetically(coefficients, center, precision);
+  return [remainder, ...listTaylorCoefficients(quotient, center, precision)];
 }
 
 /** A non-real number whose modulus, the minimum of |a₀/aₖ|^(1/k), is near the smallest root's. */

@@ -2,7 +2,7 @@ import {
   divideToDouble,
   divideWithinRange,
   estimateBitLength,
-  getMagnitude,
+  getAbsoluteValue,
 } from '../exact/integers';
 import { RefusalException } from '../refusal';
 import type { Root } from '../types';
@@ -28,7 +28,7 @@ type SimpleRoot = Omit<Root, 'multiplicity'>;
 
 /** A disc that is proven to contain a root. */
 interface InclusionDisc {
-  centre: Complex;
+  center: Complex;
   radius: bigint;
 }
 
@@ -40,38 +40,38 @@ function isolateRoots(polynomial: Polynomial, precision: bigint): InclusionDisc[
   const degree = getDegree(polynomial);
   const coefficients = polynomial.map(value => ({ real: value << precision, imaginary: 0n }));
   const derivative = listDerivativeCoefficients(coefficients);
-  const centres = approximateRoots(coefficients, precision);
+  const centers = approximateRoots(coefficients, precision);
   const discs: InclusionDisc[] = [];
-  for (const centre of centres) {
-    const error = getEvaluationError(degree, centre, precision);
-    const maxValue = getNorm(evaluatePolynomial(coefficients, centre, precision)) + error;
-    const minSlope = getNorm(evaluatePolynomial(derivative, centre, precision)) / 2n - error;
+  for (const center of centers) {
+    const error = getEvaluationError(degree, center, precision);
+    const maxValue = getNorm(evaluatePolynomial(coefficients, center, precision)) + error;
+    const minSlope = getNorm(evaluatePolynomial(derivative, center, precision)) / 2n - error;
     if (minSlope <= 0n) return undefined;
     const radius = ((BigInt(degree) * maxValue) << precision) / minSlope + 1n;
     const minDistance = radius << SEPARATION_BIT_COUNT;
-    const isSeparated = centres.every(
-      other => other === centre || getNorm(subtractComplex(other, centre)) > minDistance,
+    const isSeparated = centers.every(
+      other => other === center || getNorm(subtractComplex(other, center)) > minDistance,
     );
-    const nonZeroParts = [centre.real, centre.imaginary]
-      .map(getMagnitude)
+    const nonZeroParts = [center.real, center.imaginary]
+      .map(getAbsoluteValue)
       .filter(part => part > radius);
     const isAccurate = nonZeroParts.length > 0 && nonZeroParts.every(part => part > minDistance);
     if (!isSeparated || !isAccurate) return undefined;
-    discs.push({ centre, radius });
+    discs.push({ center, radius });
   }
   return discs;
 }
 
 /** A disc that meets an axis yields a root on it. Each upper disc yields both conjugates. */
-function roundDisc({ centre, radius }: InclusionDisc, precision: bigint): SimpleRoot[] {
+function roundDisc({ center, radius }: InclusionDisc, precision: bigint): SimpleRoot[] {
   const scale = 1n << precision;
-  if (getMagnitude(centre.imaginary) <= radius) {
-    return [{ real: divideWithinRange(centre.real, scale), imaginary: 0 }];
+  if (getAbsoluteValue(center.imaginary) <= radius) {
+    return [{ real: divideWithinRange(center.real, scale), imaginary: 0 }];
   }
-  if (centre.imaginary < 0n) return [];
-  const real = getMagnitude(centre.real) <= radius ? 0 : divideToDouble(centre.real, scale);
+  if (center.imaginary < 0n) return [];
+  const real = getAbsoluteValue(center.real) <= radius ? 0 : divideToDouble(center.real, scale);
   if (!Number.isFinite(real)) throw new RefusalException('result-out-of-range');
-  const imaginary = divideWithinRange(centre.imaginary, scale);
+  const imaginary = divideWithinRange(center.imaginary, scale);
   return [
     { real, imaginary: -imaginary },
     { real, imaginary },

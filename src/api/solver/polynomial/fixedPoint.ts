@@ -1,4 +1,4 @@
-import { getMagnitude } from '../exact/integers';
+import { getAbsoluteValue } from '../exact/integers';
 
 /** A complex number in binary fixed point: each part counts units of 2^-precision. */
 export interface Complex {
@@ -35,7 +35,7 @@ export function getSquaredModulus({ real, imaginary }: Complex): bigint {
 
 /** |real| + |imaginary|, which is between 1 and √2 times the modulus. */
 export function getNorm({ real, imaginary }: Complex): bigint {
-  return getMagnitude(real) + getMagnitude(imaginary);
+  return getAbsoluteValue(real) + getAbsoluteValue(imaginary);
 }
 
 export function divideComplex(dividend: Complex, divisor: Complex, precision: bigint): Complex {
