@@ -11,8 +11,9 @@ import { setCssVariables } from '../setCssVariables';
 const MIN_UNWRAPPED_SCALE = 0.8;
 /** Wrapping that enlarges a line less than this would strand a fragment such as "v =". */
 const MIN_WRAPPING_GAIN = 1.2;
-/** An unbreakable part, such as a fraction, shrinks to this size in points and then scrolls. */
+/** An unbreakable part, such as a fraction, shrinks to these limits and then scrolls. */
 const MIN_FONT_SIZE = 10;
+const MIN_SCALE = 0.33;
 /** The width in points that a shrunken line leaves free, so that rounding cannot overflow it. */
 const OVERFLOW_MARGIN = 4;
 
@@ -68,7 +69,7 @@ function fitLine(line: HTMLElement): void {
     line.classList.toggle('wrapped', shouldWrap);
     scale = shouldWrap ? wrappedScale : unwrappedScale;
   }
-  line.style.fontSize = `${Math.max(MIN_FONT_SIZE, fontSize * scale)}px`;
+  line.style.fontSize = `${Math.max(MIN_FONT_SIZE, fontSize * Math.max(MIN_SCALE, scale))}px`;
   line.classList.toggle('scrollable', line.scrollWidth > line.clientWidth);
 }
 

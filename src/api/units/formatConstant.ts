@@ -14,7 +14,9 @@ function splitDigits({ digits }: Constant): { mantissa: string; exponent: number
 
 /** "6.67430 × 10⁻¹¹ m³/(kg·s²)" */
 export function formatConstantValue(constant: Constant, separator: DecimalSeparator): string {
-  return appendUnit(formatReferenceNumber(constant.digits, separator), constant);
+  // A value that is too wide for its row breaks before the ×, not inside the exponent.
+  const value = formatReferenceNumber(constant.digits, separator).replace(/\s×/, ' ×');
+  return appendUnit(value, constant);
 }
 
 /** "± 0.00015 × 10⁻¹¹", with the exponent and decimal places of the value, or "Exact". */

@@ -36,6 +36,7 @@ export function FormField({
   onDeactivate,
   children,
   groupRef,
+  autoFocus,
   style,
   ...fieldProps
 }: FormFieldProps): ReactElement {
@@ -57,6 +58,11 @@ export function FormField({
       applyEdit,
     }),
   );
+
+  // The input's own `autoFocus` can fire before the field is registered.
+  useEffect(() => {
+    if (autoFocus) actions.activateField(fieldId);
+  }, [autoFocus, actions, fieldId]);
 
   const notifyDeactivation = useEffectEvent(() => onDeactivate?.());
   useEffect(() => {

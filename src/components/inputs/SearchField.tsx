@@ -1,10 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/IconButton';
 import { Icon } from '../theme/Icon';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { MIN_TOUCH_TARGET, radius, spacing } from '../theme/tokens';
 import { AppTextInput, VERBATIM_INPUT_PROPS } from './AppTextInput';
+
+/** Estimates in points, at font scale 1. */
+const CHARACTER_WIDTH = 7.5;
+const NON_TEXT_WIDTH = 98;
 
 interface SearchFieldProps {
   /** The accessible name. */
@@ -27,7 +32,9 @@ export function SearchField({
   isPending = false,
 }: SearchFieldProps): ReactElement {
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { fontScale } = useTheme();
+  const textWidth = useSafeAreaFrame().width - NON_TEXT_WIDTH;
+  const isPlaceholderTooWide = placeholder.length * CHARACTER_WIDTH * fontScale > textWidth;
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, isFocused && styles.focused]}>
@@ -42,7 +49,7 @@ export function SearchField({
         aria-busy={isPending}
         variant="body"
         enterKeyHint="search"
-        placeholder={isLargeText ? 'Search' : placeholder}
+        placeholder={isPlaceholderTooWide ? 'Search' : placeholder}
         autoFocus={autoFocus}
         value={query}
         onChangeText={onChangeQuery}

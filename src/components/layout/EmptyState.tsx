@@ -6,6 +6,9 @@ import { Icon, type IconName } from '../theme/Icon';
 import { spacing } from '../theme/tokens';
 import { GridCard } from './GridCard';
 
+/** At this scale the title is still as large as the message, and its words do not break. */
+const TITLE_MAX_FONT_SCALE = 2.3;
+
 interface EmptyStateProps {
   /** An icon name, or a drawing of up to 180 × 120 points. */
   picture: IconName | ReactElement;
@@ -20,7 +23,12 @@ export function EmptyState({ picture, title, message, action }: EmptyStateProps)
       <GridCard aria-hidden style={styles.picture}>
         {typeof picture === 'string' ? <Icon name={picture} size={56} color="primary" /> : picture}
       </GridCard>
-      <AppText role="heading" variant="title" style={styles.text}>
+      <AppText
+        role="heading"
+        variant="title"
+        maxFontScale={TITLE_MAX_FONT_SCALE}
+        style={styles.text}
+      >
         {title}
       </AppText>
       <AppText color="onSurfaceVariant" style={styles.text}>

@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { AppText } from '../theme/AppText';
 import { spacing } from '../theme/tokens';
 
 export const HEADER_MAX_FONT_SCALE = 1.3;
-const LONG_TITLE_LENGTH = 24;
 const LONG_TITLE_SIZE = 18;
+/** Estimates in points: a character of the title, and the Back button with one action. */
+const CHARACTER_WIDTH = 10.8;
+const CONTROLS_WIDTH = 124;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -19,6 +22,7 @@ interface ScreenHeaderProps {
 /** The header of a stack screen. */
 export function ScreenHeader({ title, children }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
+  const titleWidth = useSafeAreaFrame().width - CONTROLS_WIDTH;
   return (
     <View style={styles.header}>
       <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
@@ -27,7 +31,7 @@ export function ScreenHeader({ title, children }: ScreenHeaderProps): ReactEleme
           <AppText
             role="heading"
             variant="title"
-            size={title.length > LONG_TITLE_LENGTH ? LONG_TITLE_SIZE : undefined}
+            size={title.length * CHARACTER_WIDTH > titleWidth ? LONG_TITLE_SIZE : undefined}
             maxFontScale={HEADER_MAX_FONT_SCALE}
           >
             {title}

@@ -6,7 +6,7 @@ import { spacing } from '../theme/tokens';
 import type { ResultValue } from './resultValues';
 import { SymbolText } from './SymbolText';
 
-const MIN_FONT_SIZE = 18;
+const MIN_FONT_SIZE = 16;
 /** A slight overestimate of the mean advance width in the result font, in em. */
 const CHARACTER_WIDTH_EM = 0.6;
 

@@ -1,13 +1,14 @@
 import type { Page } from '@playwright/test';
 import {
   fillFields,
+  getButton,
   openCalculator,
   openTab,
   openTool,
   pressButton,
   selectRadio,
 } from '../pageActions';
-import type { Scene } from '../scene';
+import { waitForStableLayout, type Scene } from '../scene';
 
 async function solveForAcceleration(page: Page, mass = '2') {
   await openTool(page, 'Calculator');
@@ -32,11 +33,9 @@ function createWorkingScene(name: string, formulaName: string, unknown: RegExp):
       await openCalculator(page, formulaName);
       await selectRadio(page, unknown);
       await pressButton(page, 'Try an example');
-      await page
-        .frameLocator('iframe >> visible=true')
-        .locator('.step')
-        .last()
-        .scrollIntoViewIfNeeded();
+      await page.frameLocator('iframe >> visible=true').locator('.step').last().waitFor();
+      await waitForStableLayout(page);
+      await getButton(page, 'Clear values').scrollIntoViewIfNeeded();
     },
   };
 }

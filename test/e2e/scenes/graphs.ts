@@ -74,6 +74,7 @@ export const graphsScenes: Scene[] = [
     name: 'graphs-discard',
     open: async page => {
       await openNewPlot(page, { 'Expression in x': 'x^2' });
+      await pressButton(page, 'Hide keyboard');
       await pressButton(page, 'Back');
     },
   },
