@@ -16,7 +16,7 @@ export const DEFAULT_SEARCH_RANGE: SearchRange = { min: -10, max: 10 };
 const PROBE_POINTS = [-3.7e9, -37, -0.37, 0.37, 37, 3.7e9];
 const REFUSAL_REASONS = {
   'out-of-range': 'result-out-of-range',
-  'search-truncated': 'too-many-digits',
+  'search-truncated': 'search-truncated',
 } as const;
 
 interface EquationOptions {

@@ -18,7 +18,8 @@ export type RefusalReason =
   | 'undefined' // `x/0 = 1`
   | 'not-linear' // `x*y = 1` in a system
   | 'degree-too-high' // `x^21 = 1`
-  | 'too-many-digits' // `(x + 1e300)^20 = 1`, `sin(3e8x) = x - 5`
+  | 'too-many-digits' // `(x + 1e300)^20 = 1`
+  | 'search-truncated' // `sin(3e8x) = x - 5`
   | 'result-out-of-range'; // `1e-300x = 1e300`
 
 /** `position` is 1-based, and is 1 for an error that concerns the whole equation. */

@@ -78,6 +78,8 @@ export function describeEquationError(
       return 'This divides by zero, or a part of it has no real value';
     case 'degree-too-high':
       return `The highest power that can be solved is ${MAX_DEGREE}`;
+    case 'search-truncated':
+      return 'This equation changes too quickly to search for its roots';
     case 'too-many-digits':
       return 'These numbers are too extreme to solve exactly';
     case 'result-out-of-range':

@@ -211,7 +211,7 @@ describe('invalid input', () => {
     ['ln(1/x) = -1000', 'result-out-of-range'],
     ['sqrt(x) = 1e-200', 'result-out-of-range'],
     ['x^1.6e-19 = 0.5', 'result-out-of-range'],
-    ['sin(3e8x) = x - 5', 'too-many-digits'],
+    ['sin(3e8x) = x - 5', 'search-truncated'],
     ['constructor = 1', 'unknown-word'],
     ['__proto__ = 1', 'unexpected-character'],
   ])('refuses %s: %s', (input, reason) => {
@@ -229,4 +229,8 @@ describe('invalid input', () => {
   test('gives the position of a parse error', () => {
     expect(solveEquation('x = 2 +* 3').position).toBe(8);
   });
+});
+
+test('a negative base has no root where its exponent only rounds to an integer', () => {
+  expect(solveEquation('x^((sqrt(2) + x)/x) = x').roots.map(root => root.real)).toEqual([1]);
 });

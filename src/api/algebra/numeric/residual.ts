@@ -40,6 +40,8 @@ export interface Residual {
   /** In double-double arithmetic, which is much slower. */
   evaluateAccurately: RealFunction;
   classifyPoint: (x: number) => PointClass;
+  /** A negative base to a varying exponent is real at isolated points only. */
+  hasNegativeBase: (x: number) => boolean;
   /** True only if interval arithmetic proves that there is no root from `start` to `end`. */
   excludesRoot: (start: number, end: number) => boolean;
 }
@@ -62,11 +64,23 @@ function compileTermSize(expression: Expression, { unknown, values }: Problem): 
   return compileExpression(size, unknown, values);
 }
 
+function compileExponentialBases(
+  expression: Expression,
+  { unknown, values }: Problem,
+): RealFunction[] {
+  return listNodes(expression).flatMap(node =>
+    node.type === 'binary' && node.operator === '^' && containsSymbol(node.right, unknown)
+      ? compileExpression(node.left, unknown, values)
+      : [],
+  );
+}
+
 export function compileResidual(problem: Problem, budget: WorkBudget): Residual {
   const { equation, unknown, values } = problem;
   const expression = createResidual(equation);
   const evaluate = compileExpression(expression, unknown, values);
   const getTermSize = compileTermSize(expression, problem);
+  const exponentialBases = compileExponentialBases(expression, problem);
   const estimator = compileEstimator(expression, unknown, createScope(values));
   const nodeCount = listNodes(expression).length;
   const estimateAt = (x: Estimate): Estimate => {
@@ -94,6 +108,7 @@ export function compileResidual(problem: Problem, budget: WorkBudget): Residual 
       if (estimate.value === 0) return 'root';
       return abs(estimate.value) > NON_ROOT_MARGIN * estimate.error ? 'non-root' : 'near-root';
     },
+    hasNegativeBase: x => exponentialBases.some(evaluateBase => evaluateBase(x) < 0),
     excludesRoot: (start, end) => {
       const enclosure = estimateAt({ value: (start + end) / 2, low: 0, error: (end - start) / 2 });
       return abs(enclosure.value) > enclosure.error;

@@ -58,7 +58,7 @@ function classifyInterval(residual: Residual, points: readonly number[]): PointC
     if (!Number.isFinite(sample) || (sample === 0 && offset % stride !== 0)) continue;
     const pointClass = residual.classifyPoint(point);
     if (pointClass === 'non-root') return pointClass;
-    if (pointClass === 'root') rootCount += 1;
+    if (pointClass === 'root' && !residual.hasNegativeBase(point)) rootCount += 1;
   }
   return rootCount > 1 ? 'root' : 'undefined';
 }
