@@ -1,4 +1,4 @@
-import { printSymbolText, type DecimalSeparator } from '../../api/expression';
+import { printSymbolText } from '../../api/expression';
 import { formatNumber, parseNumberOrNaN, type NumberFormat } from '../../api/numbers';
 import {
   solveEquation,
