@@ -3,9 +3,8 @@ import { rankHits } from './rankHits';
 import type { IndexEntry } from './searchIndex';
 import { searchSymbols } from './searchSymbols';
 import { searchWords } from './searchWords';
-import { removeStopWords } from './terms';
+import { MAX_QUERY_LENGTH, removeStopWords } from './terms';
 
-const MAX_QUERY_LENGTH = 200;
 /** Too long for a product of symbols, as in "force = mass × acceleration". */
 const LONG_WORD = /[a-z]{5}/i;
 

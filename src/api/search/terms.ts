@@ -1,5 +1,7 @@
 import { transliterateText } from './transliterate';
 
+export const MAX_QUERY_LENGTH = 200;
+
 const STOP_WORDS = new Set(
   `a about after an and are as at be between by calculate calculating calculation calculator can
   compute determine do does due equals equation equations find finding for formula formulae formulas from

@@ -15,3 +15,7 @@ test.each([
 ])('"%s" matches "%s": %s', (text, query, expected) => {
   expect(matchesFilter(text, query)).toBe(expected);
 });
+
+test('refuses a pasted megabyte', () => {
+  expect(matchesFilter('m metre', 'm '.repeat(500_000))).toBe(false);
+});
