@@ -7,6 +7,7 @@ import {
   getField,
   getLastPageMessage,
   longPressButton,
+  openTab,
   openTool,
   pressButton,
   queryButton,
@@ -182,6 +183,16 @@ describe('recent entries', () => {
     await openTool('Solver');
     await pressButton(/^sin\(x\) = 1/);
     expect(getField('Search to')).toHaveDisplayValue('2');
+  });
+
+  test('an entry follows the significant figures setting', async () => {
+    await enterEquation('3x = 1');
+    await pressButton('Back');
+    await openTab('Settings');
+    await pressButton('Fewer significant figures');
+    await openTab('Home');
+    await openTool('Solver');
+    expect(getButton('3x = 1, x = 0.33333')).toBeOnTheScreen();
   });
 
   test('reloading an entry first stores the equation that it replaces', async () => {

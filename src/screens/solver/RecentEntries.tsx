@@ -1,14 +1,40 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import type { SolverEntry } from '../../api/storage';
 import { Button } from '../../components/controls/Button';
 import { RowCard } from '../../components/layout/Card';
 import { RecordRow } from '../../components/layout/RecordRow';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { useUserData } from '../../components/providers/StoreProvider';
+import { useNumberFormat } from '../../components/providers/useNumberFormat';
 import { useWriteActions } from '../../components/providers/useWriteActions';
+import { evaluateSolverForm, summarizeOutcome } from './evaluateSolverForm';
 import { getListSeparator } from './messages';
-import type { SolverInput } from './solverForm';
+import { EMPTY_FORM, loadInput, type SolverInput } from './solverForm';
 
 const PAGE_SIZE = 10;
+
+interface EntryRowProps {
+  entry: SolverEntry;
+  onSelect: (input: SolverInput) => void;
+}
+
+function EntryRow({ entry, onSelect }: EntryRowProps): ReactElement {
+  const format = useNumberFormat();
+  const { deleteWithUndo } = useWriteActions();
+  // Solving again applies the current significant figures and decimal separator.
+  const resultText = useMemo(() => {
+    const form = loadInput(EMPTY_FORM, entry, format.decimalSeparator);
+    return summarizeOutcome(evaluateSolverForm(form, format).outcome) ?? entry.resultText;
+  }, [entry, format]);
+  return (
+    <RecordRow
+      title={entry.input.replaceAll('\n', getListSeparator(entry.decimalSeparator))}
+      caption={resultText}
+      onPress={() => onSelect(entry)}
+      onDelete={() => deleteWithUndo('solverEntries', entry.id, 'Entry deleted')}
+    />
+  );
+}
 
 export const RecentEntries = memo(function RecentEntries({
   onSelect,
@@ -16,7 +42,6 @@ export const RecentEntries = memo(function RecentEntries({
   onSelect: (input: SolverInput) => void;
 }): ReactElement | null {
   const entries = useUserData(userData => userData.solverEntries);
-  const { deleteWithUndo } = useWriteActions();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (entries.length === 0) return null;
   return (
@@ -24,13 +49,7 @@ export const RecentEntries = memo(function RecentEntries({
       <SectionHeader title="Recent" />
       <RowCard>
         {entries.slice(0, visibleCount).map(entry => (
-          <RecordRow
-            key={entry.id}
-            title={entry.input.replaceAll('\n', getListSeparator(entry.decimalSeparator))}
-            caption={entry.resultText}
-            onPress={() => onSelect(entry)}
-            onDelete={() => deleteWithUndo('solverEntries', entry.id, 'Entry deleted')}
-          />
+          <EntryRow key={entry.id} entry={entry} onSelect={onSelect} />
         ))}
       </RowCard>
       {entries.length > visibleCount && (

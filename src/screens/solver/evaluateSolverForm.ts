@@ -36,6 +36,12 @@ export interface Evaluation {
   searchRange?: { min: number; max: number };
 }
 
+/** Returns the result on one line, or undefined if there is no result yet. */
+export function summarizeOutcome(outcome: Outcome): string | undefined {
+  if (outcome.kind === 'prompt') return undefined;
+  return outcome.kind === 'values' ? outcome.summary : outcome.title;
+}
+
 function createPrompt(message: string, errors: Evaluation['errors'] = []): Evaluation {
   return { outcome: { kind: 'prompt', message }, errors, range: 'unused' };
 }

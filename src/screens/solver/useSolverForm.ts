@@ -2,7 +2,7 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { useStore } from '../../components/providers/StoreProvider';
 import { useNumberFormat } from '../../components/providers/useNumberFormat';
 import { useWriteActions } from '../../components/providers/useWriteActions';
-import { evaluateSolverForm, type Evaluation } from './evaluateSolverForm';
+import { evaluateSolverForm, summarizeOutcome, type Evaluation } from './evaluateSolverForm';
 import { EMPTY_FORM, listEnteredTexts, type SolverForm } from './solverForm';
 
 export type UpdateForm = (update: (form: SolverForm) => SolverForm) => void;
@@ -33,7 +33,8 @@ export function useSolverForm(): SolverFormState {
 
   async function saveEntry(): Promise<void> {
     const { outcome, searchRange } = evaluation;
-    if (!hasUnsavedEditRef.current || outcome.kind === 'prompt') return;
+    const resultText = summarizeOutcome(outcome);
+    if (!hasUnsavedEditRef.current || resultText === undefined) return;
     hasUnsavedEditRef.current = false;
     const isSaved = await reportWrite(
       store.addSolverEntry({
@@ -41,7 +42,7 @@ export function useSolverForm(): SolverFormState {
         input: listEnteredTexts(form).join('\n'),
         decimalSeparator: form.drafts[form.mode].decimalSeparator ?? format.decimalSeparator,
         searchRange,
-        resultText: outcome.kind === 'values' ? outcome.summary : outcome.title,
+        resultText,
       }),
     );
     if (!isSaved) hasUnsavedEditRef.current = true;
