@@ -45,6 +45,7 @@ export const calculatorScenes: Scene[] = [
   { name: 'calculator-typing', open: page => solveForAcceleration(page) },
   { name: 'calculator-bound-error', open: page => solveForAcceleration(page, '−2') },
   { name: 'calculator-ambiguous', open: page => solveForAcceleration(page, '1,500') },
+  { name: 'calculator-ambiguous-exponent', open: page => solveForAcceleration(page, '2×10−6') },
   { name: 'calculator-arithmetic', open: page => solveForAcceleration(page, '6.6e25÷7') },
   { name: 'calculator-undefined', open: page => solveForAcceleration(page, '0') },
   { name: 'calculator-page-failed', query: 'fail=page', open: page => solveForAcceleration(page) },
@@ -70,6 +71,17 @@ export const calculatorScenes: Scene[] = [
   createSheetScene('calculator-result-units', /^Result unit/),
   createSheetScene('calculator-input-units', /^Unit for mass/),
   createSheetScene('calculator-insert-value', /^Insert a value/),
+  {
+    name: 'calculator-insert-result',
+    query: 'sample',
+    open: async page => {
+      await openTool(page, 'Calculator');
+      await fillFields(page, { Mass: '3', Acceleration: '9.8' });
+      await selectRadio(page, 'Solve for acceleration');
+      await fillFields(page, { 'Net force': '' });
+      await pressButton(page, /^Insert a value/);
+    },
+  },
   createSheetScene('calculator-full-value', /^Acceleration: /),
   createSheetScene('calculator-change-formula', 'Change formula'),
   createSheetScene('calculator-save', 'Save'),
