@@ -63,6 +63,16 @@ test('a drag moves the range without resizing it', async ({ page }) => {
   }).toPass({ timeout: 15_000 });
 });
 
+test.describe('in a browser that reports no touch support when the chart loads', () => {
+  test.use({ hasTouch: false, isMobile: false });
+
+  test('a drag moves the range', async ({ page }) => {
+    const readChartData = await openSineChart(page);
+    await dragTouchPoints(page.locator('iframe'), [[75, -75]]);
+    await expect.poll(async () => (await readChartData())?.viewport.x.min).toBeGreaterThan(3);
+  });
+});
+
 test('a tap reads a point of the curve', async ({ page }) => {
   await openSineChart(page);
   await page.locator('iframe').tap({ position: { x: 120, y: 100 } });

@@ -30,7 +30,8 @@ function getFocalPoint(event: MouseEvent | TouchEvent): Pixel {
 /** Recognises pinch, drag, wheel and tap on `element`, which must fill the page. */
 export function listenForGestures(element: HTMLElement, handlers: GestureHandlers): void {
   const selection = select(element);
-  const behaviour = zoom<HTMLElement, unknown>();
+  // By default d3 detects touch support once, and binds no touch listener if none is reported yet.
+  const behaviour = zoom<HTMLElement, unknown>().touchable(true);
   let previousTransform = zoomIdentity;
   let tapPosition: Pixel | undefined;
 
