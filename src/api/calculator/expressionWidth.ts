@@ -7,6 +7,7 @@ export const OPERATOR_WIDTH = 2.5;
 const SYMBOL_WIDTH = 1.8;
 /** The brackets of a substituted value, less what its narrow decimal point saves. */
 const BRACKETS_WIDTH = 1;
+const SLASH_WIDTH = 1;
 const RADICAL_WIDTH = 2;
 const SCRIPT_SCALE = 0.75;
 
@@ -16,7 +17,12 @@ function measureNumber(value: number, { formatNumber }: Required<PrintOptions>):
   return text.length + (value < 0 ? SYMBOL_WIDTH : 0) + (text.includes('e') ? OPERATOR_WIDTH : 0);
 }
 
-export function measureWidth(expression: Expression, options: Required<PrintOptions>): number {
+/** `isExponent` is true inside an exponent, where a quotient takes a slash instead of a bar. */
+export function measureWidth(
+  expression: Expression,
+  options: Required<PrintOptions>,
+  isExponent = false,
+): number {
   switch (expression.type) {
     case 'number':
       return measureNumber(expression.value, options);
@@ -27,18 +33,20 @@ export function measureWidth(expression: Expression, options: Required<PrintOpti
       return value === undefined ? SYMBOL_WIDTH : measureNumber(value, options) + BRACKETS_WIDTH;
     }
     case 'negation':
-      return SYMBOL_WIDTH + measureWidth(expression.operand, options);
+      return SYMBOL_WIDTH + measureWidth(expression.operand, options, isExponent);
     case 'call': {
-      const width = measureWidth(expression.argument, options);
-      if (expression.name === 'exp') return 1 + SCRIPT_SCALE * width;
-      return width + (expression.name === 'sqrt' ? RADICAL_WIDTH : expression.name.length + 1);
+      const { name, argument } = expression;
+      if (name === 'exp') return 1 + SCRIPT_SCALE * measureWidth(argument, options, true);
+      const width = measureWidth(argument, options, isExponent);
+      return width + (name === 'sqrt' ? RADICAL_WIDTH : name.length + 1);
     }
     case 'binary': {
-      const left = measureWidth(expression.left, options);
-      const right = measureWidth(expression.right, options);
-      if (expression.operator === '/') return Math.max(left, right);
-      if (expression.operator === '^') return left + SCRIPT_SCALE * right;
-      return left + right + (expression.operator === '*' ? 0 : OPERATOR_WIDTH);
+      const { operator } = expression;
+      const left = measureWidth(expression.left, options, isExponent);
+      const right = measureWidth(expression.right, options, isExponent || operator === '^');
+      if (operator === '/') return isExponent ? left + SLASH_WIDTH + right : Math.max(left, right);
+      if (operator === '^') return left + SCRIPT_SCALE * right;
+      return left + right + (operator === '*' ? 0 : OPERATOR_WIDTH);
     }
   }
 }

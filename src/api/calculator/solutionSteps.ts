@@ -8,6 +8,7 @@ import {
 import { type Formula, type FormulaVariable, getVariable } from '../catalog';
 import { type Expression, getEquation, memoize, type SymbolValues } from '../expression';
 import type { NumberFormat } from '../numbers';
+import { printEqualities } from './equalityLines';
 import { readKnownValues } from './knownValues';
 import {
   createPrintOptions,
@@ -87,8 +88,7 @@ export function buildSolutionSteps(
   const equation = getEquation(formula.expression);
   const unknown: Expression = { type: 'symbol', name: variable.symbol };
 
-  const printSides = (sides: Expression[], knownValues?: SymbolValues): MathLine[] =>
-    wrapSegments(splitEquality(sides, createPrintOptions(format, knownValues)));
+  const options = createPrintOptions(format);
   const rearranged = explanation.rearrangements.map(expression => [unknown, expression]);
   const substituted = rearranged.length > 0 ? rearranged : [[equation.left, equation.right]];
   const isNumeric =
@@ -99,7 +99,7 @@ export function buildSolutionSteps(
     {
       kind: 'rearrange',
       lines: [
-        ...rearranged.flatMap(sides => printSides(sides)),
+        ...printEqualities(rearranged, options),
         ...listPeriodIndexLines(explanation, format),
       ],
     },
@@ -107,7 +107,7 @@ export function buildSolutionSteps(
     {
       kind: isNumeric ? 'solve-numerically' : 'substitute',
       lines: [
-        ...substituted.flatMap(sides => printSides(sides, values)),
+        ...printEqualities(substituted, { ...options, values }),
         ...explanation.contradictions.flatMap(contradiction =>
           printContradiction(contradiction, format),
         ),

@@ -7,6 +7,13 @@ import { INDENT_WIDTH, MAX_LINE_WIDTH, type Operator, type LineSegment } from '.
 
 type Options = Required<PrintOptions>;
 
+/** A whole side, or a term or a group of factors of one. */
+interface SideSegment {
+  operator: Operator;
+  expression: Expression;
+  isOperand: boolean;
+}
+
 /** Groups the factors of `product` into products that each fit a line. */
 function splitProduct(product: Expression, options: Options): Expression[] {
   const groups: Expression[][] = [[]];
@@ -45,37 +52,43 @@ function splitTerm(term: Expression, options: Options): Expression[] {
   );
 }
 
-function printSegment(operator: Operator, expression: Expression, options: Options): LineSegment {
-  const line = printExpressionLine(expression, options);
-  return { operator, line, width: measureWidth(expression, options) };
-}
-
-/** A term or a factor takes brackets if it is a sum, or has its own sign after an operator. */
-function printOperand(operator: Operator, operand: Expression, options: Options): LineSegment {
-  const segment = printSegment(operator, operand, options);
-  const { latex, text } = segment.line;
-  if (!isSum(operand) && (operator === '=' || !/^[−±∓]/.test(text))) return segment;
-  return { ...segment, line: { latex: `\\left(${latex}\\right)`, text: `(${text})` } };
-}
-
-function splitSummand(operator: Operator, summand: Expression, options: Options): LineSegment[] {
+function splitSummand(operator: Operator, summand: Expression, options: Options): SideSegment[] {
   const [sign] = listOperands(summand);
   const isPlusMinus = sign?.type === 'symbol' && sign.name === PLUS_MINUS_SYMBOL;
   if (operator === '+' && isPlusMinus && hasOperator(summand, '*')) {
     return splitSummand('±', summand.right, options);
   }
-  return splitTerm(summand, options).map((factor, index) =>
-    printOperand(index === 0 ? operator : '*', factor, options),
-  );
+  return splitTerm(summand, options).map((expression, index) => ({
+    operator: index === 0 ? operator : '*',
+    expression,
+    isOperand: true,
+  }));
 }
 
-function splitSide(side: Expression, options: Options): LineSegment[] {
-  if (measureWidth(side, options) <= MAX_LINE_WIDTH) return [printSegment('=', side, options)];
+export function splitSide(side: Expression, options: Options): SideSegment[] {
+  if (measureWidth(side, options) <= MAX_LINE_WIDTH) {
+    return [{ operator: '=', expression: side, isOperand: false }];
+  }
   if (!isSum(side)) return splitSummand('=', side, options);
   return [...splitSide(side.left, options), ...splitSummand(side.operator, side.right, options)];
 }
 
+/** A term or a factor takes brackets if it is a sum, or has its own sign after an operator. */
+function printSegment(
+  { operator, expression, isOperand }: SideSegment,
+  options: Options,
+): LineSegment {
+  const { latex, text } = printExpressionLine(expression, options);
+  const hasBrackets = isOperand && (isSum(expression) || (operator !== '=' && /^[−±∓]/.test(text)));
+  const line = hasBrackets
+    ? { latex: `\\left(${latex}\\right)`, text: `(${text})` }
+    : { latex, text };
+  return { operator, line, width: measureWidth(expression, options) };
+}
+
 /** The segments of the equality of `sides`. */
 export function splitEquality(sides: readonly Expression[], options: Options): LineSegment[] {
-  return sides.flatMap(side => splitSide(side, options));
+  return sides
+    .flatMap(side => splitSide(side, options))
+    .map(segment => printSegment(segment, options));
 }

@@ -23,6 +23,8 @@ export interface LineSegment {
   operator: Operator;
   line: MathLine;
   width: number;
+  /** Starts a line even if it would fit on the previous one. */
+  startsLine?: boolean;
 }
 
 /** For a `line` without a fraction, which is as wide as its text. */
@@ -34,10 +36,11 @@ export function createSegment(operator: Operator, line: MathLine): LineSegment {
 export function wrapSegments([first, ...rest]: readonly LineSegment[]): MathLine[] {
   const lines = [first.line];
   let lineWidth = first.width;
-  for (const { operator, line, width } of rest) {
+  for (const { operator, line, width, startsLine } of rest) {
     const latex = `${OPERATORS[operator].latex} ${line.latex}`;
     const text = `${OPERATORS[operator].text} ${line.text}`;
-    if (lineWidth + OPERATOR_WIDTH + width > MAX_LINE_WIDTH && lineWidth > 2 * INDENT_WIDTH) {
+    const overflows = lineWidth + OPERATOR_WIDTH + width > MAX_LINE_WIDTH;
+    if (startsLine || (overflows && lineWidth > 2 * INDENT_WIDTH)) {
       lines.push({ latex: `\\quad {} ${latex}`, text });
       lineWidth = INDENT_WIDTH + width;
     } else {

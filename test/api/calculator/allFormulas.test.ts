@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import katex from 'katex';
 import { getVariable, listFormulas, listUnits } from '../../../src/api/catalog';
 import { buildSolutionSteps, printFormulaSpeech, solveFormula } from '../../../src/api/calculator';
+import { extractWideParts } from '../../../src/api/calculator/extractWideParts';
 import { readKnownValues } from '../../../src/api/calculator/knownValues';
-import { printQuantityLine } from '../../../src/api/calculator/mathLines';
+import { createPrintOptions, printQuantityLine } from '../../../src/api/calculator/mathLines';
 import { explainFormula } from '../../../src/api/calculator/solutionSteps';
 import { evaluateExpression, PLUS_MINUS_SYMBOL } from '../../../src/api/expression';
 
@@ -110,6 +111,21 @@ describe.each(listFormulas())('$id', formula => {
       }
     });
     fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  test('extracting wide parts preserves the value of each rearrangement', () => {
+    const { values } = readKnownValues(formula, quantities);
+    for (const variable of formula.variables) {
+      const explanation = explainFormula(formula, variable, values);
+      const { equalities, options } = extractWideParts(
+        [explanation.rearrangements],
+        createPrintOptions(FORMAT, values),
+      );
+      const narrowed = { ...explanation, rearrangements: equalities[0] };
+      const evaluated = evaluateRearrangements(narrowed, options.values);
+      const expected = evaluateRearrangements(explanation, values);
+      expect(expected.filter(value => !containsValue(evaluated, value, 1e-8))).toEqual([]);
+    }
   });
 
   test('KaTeX renders the working for every variable', () => {

@@ -1,0 +1,63 @@
+/** Chooses the part to take out of a side that line breaks alone cannot fit on a phone. */
+import { hasOperator, isSum, listNodes, listOperands } from '../algebra';
+import { type Expression, listSymbols, PLUS_MINUS_SYMBOL, type PrintOptions } from '../expression';
+import { measureWidth } from './expressionWidth';
+import { splitSide } from './splitEquality';
+
+/** In digit widths. A 320-point screen shows a line with such a segment at about 13 points. */
+const MAX_SEGMENT_WIDTH = 35;
+/** A narrower part is about as wide as its value. */
+const MIN_PART_WIDTH = 12;
+
+type Options = Required<PrintOptions>;
+
+function getNodeLabel(node: Expression): string | number {
+  if (node.type === 'number') return node.value;
+  if (node.type === 'binary') return node.operator;
+  return node.type === 'negation' ? node.type : node.name;
+}
+
+export function areEqual(left: Expression, right: Expression): boolean {
+  if (left.type !== right.type || getNodeLabel(left) !== getNodeLabel(right)) return false;
+  const rightOperands = listOperands(right);
+  return listOperands(left).every((operand, index) => areEqual(operand, rightOperands[index]));
+}
+
+/**
+ * The outermost parts that would break into lines if they stood alone: sums, and products inside a
+ * call, a power or a sum. A part with ± has two values, so its operands take its place.
+ */
+function listParts(expression: Expression, isEnclosed = false): Expression[] {
+  const isProduct = hasOperator(expression, '*') || hasOperator(expression, '/');
+  const isBreakable = isSum(expression) || (isEnclosed && isProduct);
+  if (isBreakable && !listSymbols(expression).includes(PLUS_MINUS_SYMBOL)) return [expression];
+  const enclosesOperands = isEnclosed || !(isProduct || expression.type === 'negation');
+  return listOperands(expression).flatMap(operand => listParts(operand, enclosesOperands));
+}
+
+/** The widest part of the segments of `side` that are too wide, unless it has such a part itself. */
+function findInnermostPart(side: Expression, options: Options): Expression | undefined {
+  if (measureWidth(side, options) <= MAX_SEGMENT_WIDTH) return undefined;
+  const parts = splitSide(side, options)
+    .filter(({ expression }) => measureWidth(expression, options) > MAX_SEGMENT_WIDTH)
+    .flatMap(({ expression }) => listParts(expression));
+  const widths = parts.map(part => measureWidth(part, options));
+  const part = parts[widths.indexOf(Math.max(MIN_PART_WIDTH, ...widths))];
+  return part && (findInnermostPart(part, options) ?? part);
+}
+
+/** Returns undefined if `sides` fit or cannot be narrowed. Prefers a part that they repeat. */
+export function findWidePart(sides: Expression[], options: Options): Expression | undefined {
+  const part = sides.map(side => findInnermostPart(side, options)).find(Boolean);
+  if (!part) return undefined;
+  const nodes = sides.flatMap(listNodes);
+  const nestedParts = listNodes(part)
+    .filter(node => node.type === 'call')
+    .flatMap(call => listParts(call));
+  const repeatedPart = [part, ...nestedParts].find(
+    candidate =>
+      measureWidth(candidate, options) >= MIN_PART_WIDTH &&
+      nodes.filter(node => areEqual(node, candidate)).length > 1,
+  );
+  return repeatedPart ?? part;
+}
