@@ -47,6 +47,7 @@ describe('solving', () => {
 
   test.each([
     [{ 'Net force': '10', Mass: '0' }, 'The result is undefined for these values'],
+    [{ 'Net force': '1e300', Mass: '1e-300' }, 'The result is too large or too small to calculate'],
     [{ 'Net force': '0', Mass: '0' }, 'Any value fits these inputs'],
     [{ 'Net force': '10' }, 'Enter the mass to see a result'],
   ])('for %j says "%s"', async (texts, message) => {

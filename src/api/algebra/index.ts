@@ -1,3 +1,4 @@
+export { hasInaccuratePhase } from './phaseAccuracy';
 export { explainSolution } from './rearrange/explain';
 export type { Explanation } from './rearrange/explain';
 export type { DisplayHints } from './rearrange/types';
@@ -13,3 +14,4 @@ export {
   listOperands,
   replaceNodes,
 } from './tree';
+export type { UndefinedCause } from './types';

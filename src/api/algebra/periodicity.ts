@@ -21,7 +21,8 @@ const { abs, floor, ceil, round } = Math;
 const MAX_PERIOD_MULTIPLE = 12;
 const PERIOD_TOLERANCE = 1e-9;
 
-function findPhase(expression: Expression): Expression | undefined {
+/** The argument of `expression` if it is a call of sin, cos or tan. */
+export function findPhase(expression: Expression): Expression | undefined {
   const isPeriodic =
     expression.type === 'call' && TRIGONOMETRIC_FUNCTIONS.includes(expression.name);
   return isPeriodic ? expression.argument : undefined;

@@ -1,7 +1,7 @@
 import { type Expression, getEquation } from '../expression';
 import { createInput } from './estimate/arithmetic';
 import { createScope } from './estimate/estimateExpression';
-import { searchRoots } from './numeric/searchRoots';
+import { type SearchOutcome, searchRoots } from './numeric/searchRoots';
 import {
   findPeriod,
   hasRootsAccumulatingAtZero,
@@ -9,6 +9,7 @@ import {
   reduceToLeastPeriod,
   restrictToPeriod,
 } from './periodicity';
+import { hasInaccuratePhase } from './phaseAccuracy';
 import {
   isWithinBounds,
   MAX_ROOT_COUNT,
@@ -45,6 +46,9 @@ interface Solution {
   contradictions: Contradiction[];
 }
 
+/** How much of the set of roots a method has listed. */
+type Coverage = Pick<SearchOutcome, 'hasUnlistedRoots' | 'isComplete'>;
+
 export interface Derivation {
   root: number;
   branches: readonly Branch[];
@@ -64,7 +68,7 @@ function createResult(
   values: number[],
   problem: Problem,
   method: SolveMethod,
-  hasUnlistedRoots: boolean,
+  { hasUnlistedRoots, isComplete }: Coverage,
 ): SolveResult {
   const distinctValues = sortDistinct(values);
   const roots = distinctValues.filter(value => isWithinBounds(value, problem));
@@ -75,7 +79,15 @@ function createResult(
   const isTruncated = hasUnlistedRoots || roots.length > MAX_ROOT_COUNT;
   const listedEnd = isTruncated && hasRootsAccumulatingAtZero(problem) ? 'farthest' : 'nearest';
   const listedRoots = isTruncated ? takeByMagnitude(roots, MAX_ROOT_COUNT, listedEnd) : roots;
-  return { status: 'solved', roots: listedRoots, method, rejectedRoots, period: null, isTruncated };
+  return {
+    status: 'solved',
+    roots: listedRoots,
+    method,
+    rejectedRoots,
+    period: null,
+    isTruncated,
+    isSearchIncomplete: !isComplete,
+  };
 }
 
 /**
@@ -118,8 +130,9 @@ function solveSymbolically(problem: Problem): Solution | undefined {
 
   const derivations = listDerivations(candidates, problem);
   const roots = derivations.map(({ root }) => root);
+  const coverage = { hasUnlistedRoots: rangeFailure !== undefined, isComplete: true };
   return {
-    result: createResult(roots, problem, 'symbolic', rangeFailure !== undefined),
+    result: createResult(roots, problem, 'symbolic', coverage),
     derivations,
     contradictions: [],
   };
@@ -153,7 +166,7 @@ function solveNumerically(problem: Problem): Solution {
     return createFailedSolution({ status: outcome, contradictions: [] });
   }
   const roots = outcome.roots.map(root => roundRoot(createInput(root), problem));
-  const result = createResult(roots, problem, 'numeric', outcome.isTruncated);
+  const result = createResult(roots, problem, 'numeric', outcome);
   if (result.status === 'no-solution' && !outcome.isComplete && !hasUnreachableTarget(problem)) {
     return createFailedSolution({
       status: 'undefined',
@@ -177,7 +190,15 @@ export function findSolution({
   min,
   max,
 }: EquationRequest): Solution {
-  const knownFailure = findKnownFailure(createResidual(equation), unknown, createScope(values));
+  const residual = createResidual(equation);
+  if (hasInaccuratePhase(residual, { ...values, [unknown]: 0 })) {
+    return createFailedSolution({
+      status: 'undefined',
+      cause: 'angle-too-large',
+      contradictions: [],
+    });
+  }
+  const knownFailure = findKnownFailure(residual, unknown, createScope(values));
   if (knownFailure) return createFailedSolution(knownFailure);
 
   const problem = { equation, unknown, values, min: min ?? -Infinity, max: max ?? Infinity };

@@ -22,6 +22,8 @@ export type FailureStatus = 'no-solution' | 'undefined' | 'indeterminate';
 export type UndefinedCause =
   /** A root, or a step towards it, overflows or underflows. */
   | 'out-of-range'
+  /** An argument of sin, cos or tan is so large that its rounding changes the result. */
+  | 'angle-too-large'
   /** The numeric search found no root, but did not cover the whole range. */
   | 'search-truncated';
 
@@ -37,6 +39,8 @@ export type SolveResult =
       period: number | null;
       /** There are more roots within the bounds than `roots` lists. */
       isTruncated: boolean;
+      /** A part of the bounds was left unsearched, so there may be more roots. */
+      isSearchIncomplete: boolean;
     }
   | { status: 'no-solution'; rejectedRoots: number[] }
   | { status: 'undefined'; cause?: UndefinedCause }

@@ -46,14 +46,12 @@ export function solveFormula(formula: Formula, request: FormulaRequest): Formula
   const equation = selectEquation(formula, solveFor);
   const { min, max } = getRootBounds(variable);
   const result = solveParsedEquation({ equation, unknown: solveFor, values, min, max });
-  if (result.status === 'undefined' || result.status === 'indeterminate') {
-    return { status: result.status };
-  }
+  if (result.status === 'undefined' || result.status === 'indeterminate') return result;
   const rejectedRoots = describeRejectedRoots(result.rejectedRoots, variable, resultUnitId);
   if (result.status === 'no-solution') return { status: 'no-solution', rejectedRoots };
 
   const roots = result.roots.map(root => convertValue(root, variable.siUnit, resultUnitId));
-  if (!roots.every(Number.isFinite)) return { status: 'undefined' };
+  if (!roots.every(Number.isFinite)) return { status: 'undefined', cause: 'out-of-range' };
   return {
     ...result,
     roots: Array.from(new Set(roots)),

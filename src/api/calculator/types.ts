@@ -1,3 +1,4 @@
+import type { UndefinedCause } from '../algebra';
 import type { Quantity } from '../catalog';
 
 export interface FormulaRequest {
@@ -27,6 +28,7 @@ export interface SolvedFormula {
   /** In the result unit, when `roots` lists one period of a repeating set; otherwise null. */
   period: number | null;
   isTruncated: boolean;
+  isSearchIncomplete: boolean;
   /** The unknown is an integer variable and at least one root is not an integer. */
   hasNonIntegerRoot: boolean;
 }
@@ -34,7 +36,7 @@ export interface SolvedFormula {
 export type FormulaResult =
   | SolvedFormula
   | { status: 'no-solution'; rejectedRoots: RejectedRoot[] }
-  | { status: 'undefined' }
+  | { status: 'undefined'; cause?: UndefinedCause }
   | { status: 'indeterminate' }
   | { status: 'invalid-input'; errors: Record<string, InputError> };
 

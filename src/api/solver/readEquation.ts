@@ -1,12 +1,12 @@
-import { createResidual, replaceNodes } from '../algebra';
+import { createResidual, hasInaccuratePhase, replaceNodes } from '../algebra';
 import {
   type DecimalSeparator,
   type Equation,
   type Expression,
   formatSymbol,
   parseEquation,
-  type ParseError,
 } from '../expression';
+import type { EquationError } from './types';
 
 export interface TypedEquation {
   status: 'ok';
@@ -32,11 +32,14 @@ export function readEquation(
   text: string,
   decimalSeparator: DecimalSeparator | undefined,
   unknowns: string[],
-): TypedEquation | ParseError {
+): TypedEquation | EquationError {
   const parsed = parseEquation(text, { decimalSeparator });
   if (parsed.status === 'invalid') return parsed;
   const left = unifyUnknowns(parsed.equation.left, unknowns);
   const right = unifyUnknowns(parsed.equation.right, unknowns);
   const equation = { left, right };
-  return { status: 'ok', equation, residual: createResidual(equation) };
+  const residual = createResidual(equation);
+  return hasInaccuratePhase(residual)
+    ? { status: 'invalid', reason: 'angle-too-large', position: 1 }
+    : { status: 'ok', equation, residual };
 }

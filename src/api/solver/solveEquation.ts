@@ -16,6 +16,7 @@ export const DEFAULT_SEARCH_RANGE: SearchRange = { min: -10, max: 10 };
 const PROBE_POINTS = [-3.7e9, -37, -0.37, 0.37, 37, 3.7e9];
 const REFUSAL_REASONS = {
   'out-of-range': 'result-out-of-range',
+  'angle-too-large': 'angle-too-large',
   'search-truncated': 'search-truncated',
 } as const;
 
@@ -34,7 +35,8 @@ function findRealRoots(
   switch (result.status) {
     case 'solved': {
       const roots = result.roots.map(real => ({ real, imaginary: 0, multiplicity: 1 }));
-      return { status: 'solved', roots, isTruncated: result.isTruncated };
+      const { isTruncated, isSearchIncomplete } = result;
+      return { status: 'solved', roots, isTruncated, isSearchIncomplete };
     }
     case 'no-solution':
       return { status: 'no-solution', reason: 'no-real-root' };

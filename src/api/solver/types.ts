@@ -19,6 +19,7 @@ export type RefusalReason =
   | 'not-linear' // `x*y = 1` in a system
   | 'degree-too-high' // `x^21 = 1`
   | 'too-many-digits' // `(x + 1e300)^20 = 1`
+  | 'angle-too-large' // `x = sin(1e20)`
   | 'search-truncated' // `sin(3e8x) = x - 5`
   | 'result-out-of-range'; // `1e-300x = 1e300`
 
@@ -35,6 +36,8 @@ export type EquationOutcome =
       roots: Root[];
       /** The equation has more roots than `roots` lists. */
       isTruncated: boolean;
+      /** Only a numeric search can be incomplete. The equation may then have more roots. */
+      isSearchIncomplete?: boolean;
     }
   | { status: 'no-solution'; reason: 'no-root' | 'no-real-root' | 'only-poles' | 'undefined' }
   | { status: 'indeterminate' };

@@ -1,3 +1,4 @@
+import type { UndefinedCause } from '../../api/algebra';
 import {
   formatInlineName,
   type BoundViolation,
@@ -13,6 +14,12 @@ import type { Evaluation } from './evaluateCalculatorForm';
 
 /** A bound keeps its digits at a low setting, or −273.2 °C would be "less than −273 °C". */
 const BOUND_SIG_FIGS = 9;
+
+const UNDEFINED_CAUSE_MESSAGES: Record<UndefinedCause, string> = {
+  'out-of-range': 'The result is too large or too small to calculate',
+  'angle-too-large': 'These values make an angle too large to give an accurate result',
+  'search-truncated': 'The formula changes too quickly here to search for a solution',
+};
 
 /** "less than 0 kg" */
 export function describeViolation({ reason, bound }: BoundViolation, format: NumberFormat): string {
@@ -47,7 +54,9 @@ export function describeMissingResult(
   }
   switch (result.status) {
     case 'undefined':
-      return 'The result is undefined for these values';
+      return result.cause
+        ? UNDEFINED_CAUSE_MESSAGES[result.cause]
+        : 'The result is undefined for these values';
     case 'indeterminate':
       return 'Any value fits these inputs';
     case 'no-solution':
@@ -62,6 +71,7 @@ function listRemarks(result: SolvedFormula, unitId: string, format: NumberFormat
   if (result.period !== null)
     remarks.push(`Repeats every ${formatQuantity({ value: result.period, unitId }, format)}`);
   if (result.isTruncated) remarks.push('There are more solutions than these');
+  else if (result.isSearchIncomplete) remarks.push('There may be more solutions than these');
   if (result.hasNonIntegerRoot) remarks.push('Normally a whole number');
   return remarks;
 }

@@ -14,6 +14,7 @@ import {
   describeEmptyRange,
   describeSingularSystem,
   describeSystemError,
+  describeUnlistedRoots,
   getListSeparator,
   IDENTITY_NOTICE,
   NO_SOLUTION_NOTICES,
@@ -70,7 +71,7 @@ function createEquationOutcome(
     kind: 'values',
     label: describeRootCounts(result.roots) + rangeSuffix,
     values,
-    note: result.isTruncated ? 'There are more roots than are listed here.' : undefined,
+    note: describeUnlistedRoots(result),
     summary: `${printSymbolText(unknown)} = ${rootsText}${result.isTruncated ? ' and more' : ''}${rangeSuffix}`,
   };
 }

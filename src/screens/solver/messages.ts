@@ -59,6 +59,14 @@ export function describeSingularSystem(reason: keyof typeof SINGULAR_SYSTEM_CAUS
   return { title: 'This system has no unique solution', body: SINGULAR_SYSTEM_CAUSES[reason] };
 }
 
+export function describeUnlistedRoots({
+  isTruncated,
+  isSearchIncomplete,
+}: Extract<EquationResult, { status: 'solved' }>): string | undefined {
+  if (isTruncated) return 'There are more roots than are listed here.';
+  return isSearchIncomplete ? 'The search stopped early, so there may be more roots.' : undefined;
+}
+
 function formatUnknowns(unknowns: readonly string[]): string {
   return unknowns.map(printSymbolText).join(', ');
 }
@@ -78,6 +86,8 @@ export function describeEquationError(
       return 'This divides by zero, or a part of it has no real value';
     case 'degree-too-high':
       return `The highest power that can be solved is ${MAX_DEGREE}`;
+    case 'angle-too-large':
+      return 'An angle here is too large to give an accurate answer';
     case 'search-truncated':
       return 'This equation changes too quickly to search for its roots';
     case 'too-many-digits':

@@ -80,5 +80,20 @@ test.each([
 
 test('a root that underflows in the result unit is undefined', () => {
   const result = solveById('newtons-second-law', 'm', 'M_sun', { F: '1e-300 N', a: '1 m/s2' });
-  expect(result).toEqual({ status: 'undefined' });
+  expect(result).toEqual({ status: 'undefined', cause: 'out-of-range' });
+});
+
+describe('a light wave', () => {
+  const wave = { A: '2 m', k: '1e7 1/m', x: '0 m', omega: '3e15 rad/s', phi: '0 rad' };
+
+  test('has a displacement after 10 ns', () => {
+    const { roots } = solveById('travelling-wave', 'y', 'm', { ...wave, t: '1e-8 s' });
+    expect(roots[0]).toBeCloseTo(-2 * Math.sin(3e7), 6);
+  });
+
+  test.each(['y', 'A', 'x', 'phi'])('has too large a phase after 10 s to give %s', symbol => {
+    const unitId = symbol === 'phi' ? 'rad' : 'm';
+    const result = solveById('travelling-wave', symbol, unitId, { ...wave, y: '1 m', t: '10 s' });
+    expect(result).toEqual({ status: 'undefined', cause: 'angle-too-large' });
+  });
 });

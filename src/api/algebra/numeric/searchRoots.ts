@@ -23,10 +23,10 @@ const MULTIPLE_ROOT_DIGITS = 4;
 /** An irrational fraction, so that a point between two roots is not a third root by symmetry. */
 const INTERIOR_FRACTION = Math.SQRT1_2;
 
-interface SearchOutcome {
+export interface SearchOutcome {
   roots: number[];
-  /** There may be more roots than `roots` lists. */
-  isTruncated: boolean;
+  /** The equation holds on an interval, which `roots` only represents. */
+  hasUnlistedRoots: boolean;
   /** False if a part of the range was left unsearched. */
   isComplete: boolean;
 }
@@ -127,7 +127,7 @@ export function searchRoots(problem: Problem, bounds: number[]): SearchOutcome |
   const roots = mergeRoots(residual, exactRoots, [...scannedRoots, ...representatives]);
   return {
     roots: roots.map(root => roundMultipleRoot(residual, root)),
-    isTruncated: !isComplete || rootIntervals.length > 0,
+    hasUnlistedRoots: rootIntervals.length > 0,
     isComplete,
   };
 }
