@@ -30,6 +30,10 @@ test.each([
   ['1/f = (n - 1)*(1/R_1 - 1/R_2)', 'f', { n: 1.5, R_1: 1, R_2: 2 }, 'R₁R₂/((n − 1)(R₂ − R₁))'],
   ['a = (Z_2 - Z_1)^2/(Z_2 + Z_1)^2', 'Z_2', { a: 0.25, Z_1: 2 }, 'Z₁(1 ± √a)/(1 ∓ √a)'],
   ['c^2 = a^2 + b^2 - 2*a*b*cos(C)', 'a', { c: 3, b: 2, C: 1 }, 'b cos C ± √(c² − b² sin² C)'],
+  ['T = a + (T_0 - a)*exp(-k*t)', 'T_0', { T: 2, a: 1, k: 1, t: 1 }, 'a + (T − a)e^(kt)'],
+  ['P = 1/(a - x) - 1/b', 'a', { P: 1, x: 1, b: 2 }, 'x + b/(1 + Pb)'],
+  ['Z^2 = R^2 + (a*L - 1/(a*C))^2', 'R', { Z: 9, a: 2, L: 2, C: 1 }, '±√(Z² − (aL − 1/(aC))²)'],
+  ['(x - a)*(x - b) = c', 'x', { a: 1, b: 2, c: 3 }, '(a + b ± √(4c + (a − b)²))/2'],
 ])('%s for %s with %j is %s', (text, unknown, values, expected) => {
   expect(printRearrangements(text, unknown, values)).toEqual([expected]);
 });

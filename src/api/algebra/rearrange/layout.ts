@@ -106,7 +106,7 @@ function joinSummands([first, ...rest]: readonly SignedExpression[]): Expression
   );
 }
 
-function layOutSum(terms: readonly Term[], context: LayoutContext): Expression {
+export function layOutSum(terms: readonly Term[], context: LayoutContext): Expression {
   const cachedSum = context.sumLayouts.get(terms);
   if (cachedSum) return cachedSum;
   const summands = terms.map(term => createSummand(term, context));

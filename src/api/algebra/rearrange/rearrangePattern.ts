@@ -7,10 +7,12 @@ import {
   createNumber,
   createResidual,
   createSymbol,
+  isSum,
   listNodes,
   replaceSymbols,
   serializeExpression,
 } from '../tree';
+import { containsFraction, selectSimplest } from './complexity';
 import { listWrittenProducts } from './order';
 import { simplifyWithIdentities } from './trigonometry';
 import type { DisplayHints, LayoutContext } from './types';
@@ -48,6 +50,15 @@ function composeInverses(
   }, target);
 }
 
+/** Also tries leaving the equation's own sums of fractions, such as ωL − 1/ωC, as they are written. */
+function simplifyInverse(inverse: Expression, context: LayoutContext): Expression {
+  const isAtom = (node: Expression): boolean =>
+    isSum(node) && containsFraction(node) && context.writtenKeys.has(serializeExpression(node));
+  const contexts = listNodes(inverse).some(isAtom) ? [context, { ...context, isAtom }] : [context];
+  const forms = contexts.map(candidate => simplifyWithIdentities(inverse, candidate));
+  return selectSimplest(forms, form => form);
+}
+
 /** The simplified expression for the unknown along `pattern`. */
 export function rearrangePattern(
   plan: Plan,
@@ -66,7 +77,7 @@ export function rearrangePattern(
   };
   const periodIndex = createSymbol(periodIndexSymbol);
   const simplifyWithSign = (sign: Expression): Expression =>
-    simplifyWithIdentities(composeInverses(plan, pattern, { sign, periodIndex }), context);
+    simplifyInverse(composeInverses(plan, pattern, { sign, periodIndex }), context);
 
   const plusMinus = createSymbol(PLUS_MINUS_SYMBOL);
   const expression = simplifyWithSign(plusMinus);

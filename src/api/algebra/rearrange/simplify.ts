@@ -1,4 +1,4 @@
-import type { Expression } from '../../expression';
+import { countNodes, type Expression } from '../../expression';
 import { findRationalPower, readFunctionVerbatim, readTerm } from '../terms/convertTerm';
 import {
   createAtom,
@@ -7,11 +7,20 @@ import {
   type Factor,
   isReciprocal,
   multiplyTerms,
+  negateTerm,
   raiseTerm,
   type Term,
 } from '../terms/term';
-import { createBinary, createCall, hasOperator, mapOperands, serializeExpression } from '../tree';
-import { layOutTerm } from './layout';
+import {
+  createBinary,
+  createCall,
+  hasOperator,
+  isSum,
+  mapOperands,
+  serializeExpression,
+} from '../tree';
+import { selectSimplest } from './complexity';
+import { layOutSum, layOutTerm } from './layout';
 import { takeRoot } from './radicals';
 import type { LayoutContext } from './types';
 
@@ -55,13 +64,24 @@ function readFunction(node: Expression, context: LayoutContext): Term {
 }
 
 function readSimplified(expression: Expression, context: LayoutContext): Term {
-  const term = readTerm(expression, node => readFunction(node, context));
+  const term = readTerm(expression, node => readFunction(node, context), context.isAtom);
   return term.factors
     .map(factor => rewriteReciprocal(factor, context))
     .reduce(multiplyTerms, createTerm(term.numerator, term.denominator));
 }
 
+function readSummands(expression: Expression, context: LayoutContext): Term[] {
+  if (!isSum(expression)) return [readSimplified(expression, context)];
+  const right = readSummands(expression.right, context);
+  const signedRight = expression.operator === '-' ? right.map(negateTerm) : right;
+  return [...readSummands(expression.left, context), ...signedRight];
+}
+
 /** Simplifies `expression` for display. The equation's own roots and calls stay as written. */
 export function simplifyExpression(expression: Expression, context: LayoutContext): Expression {
-  return layOutTerm(readSimplified(expression, context), context);
+  const combined = layOutTerm(readSimplified(expression, context), context);
+  if (!isSum(expression) || countNodes(combined) <= countNodes(expression)) return combined;
+  // The common denominator lengthened the sum, so its summands may read better apart.
+  const separate = layOutSum(readSummands(expression, context), context);
+  return selectSimplest([combined, separate], form => form);
 }

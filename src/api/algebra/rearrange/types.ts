@@ -17,6 +17,8 @@ export interface LayoutContext extends Pick<DisplayHints, 'typicalValues'> {
   writtenProducts: readonly string[][];
   /** Every subexpression of `equation`, serialised. */
   writtenKeys: ReadonlySet<string>;
+  /** True for a sum that stays as it is written. */
+  isAtom?: (node: Expression) => boolean;
   /** Caches each sum's layout, which every candidate form around it would otherwise repeat. */
   sumLayouts: Map<readonly Term[], Expression>;
 }

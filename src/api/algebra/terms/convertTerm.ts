@@ -45,11 +45,14 @@ export function readFunctionVerbatim(expression: Expression): Term {
   return raiseTerm(radical, power.numerator);
 }
 
+/** An operation for which `isAtom` is true is not normalised. */
 export function readTerm(
   expression: Expression,
   readFunction: FunctionReader = readFunctionVerbatim,
+  isAtom?: (node: Expression) => boolean,
 ): Term {
-  if (expression.type === 'negation') return negateTerm(readTerm(expression.operand, readFunction));
+  if (expression.type === 'negation')
+    return negateTerm(readTerm(expression.operand, readFunction, isAtom));
   if (expression.type === 'call') return readFunction(expression);
   if (expression.type === 'number') {
     const { value } = expression;
@@ -59,15 +62,15 @@ export function readTerm(
     // As a square root of 1, the sign disappears when it is squared.
     return createRadical(expression, createTerm(1), 2);
   }
-  if (expression.type !== 'binary') return createAtom(expression);
+  if (expression.type !== 'binary' || isAtom?.(expression)) return createAtom(expression);
 
   if (expression.operator === '^') {
     const power = findRationalPower(expression);
     if (power?.denominator !== 1) return readFunction(expression);
-    return raiseTerm(readTerm(power.base, readFunction), power.numerator);
+    return raiseTerm(readTerm(power.base, readFunction, isAtom), power.numerator);
   }
-  const left = readTerm(expression.left, readFunction);
-  const right = readTerm(expression.right, readFunction);
+  const left = readTerm(expression.left, readFunction, isAtom);
+  const right = readTerm(expression.right, readFunction, isAtom);
   if (expression.operator === '*') return multiplyTerms(left, right);
   if (expression.operator === '/') return divideTerms(left, right);
   return addTerms([left, expression.operator === '+' ? right : negateTerm(right)]);

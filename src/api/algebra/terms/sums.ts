@@ -3,10 +3,12 @@ import {
   createTerm,
   divideTerms,
   type Factor,
+  filterFactors,
   getExponent,
   getGreatestCommonDivisor,
   multiplyTerms,
   negateTerm,
+  raiseTerm,
   type Sum,
   type Term,
 } from './term';
@@ -110,6 +112,25 @@ function listSummands(term: Term): Term[] {
   return factor.base.terms.map(summand => multiplyTerms(createTerm(term.numerator), summand));
 }
 
+/** Expands `terms`, but writes the first k(a + b)² as k(a − b)² + 4kab, as a discriminant needs. */
+function expandAroundSquare(terms: readonly Term[]): Term[] | undefined {
+  for (const term of terms) {
+    for (const square of term.factors) {
+      const { base, exponent } = square;
+      if (base.kind !== 'sum' || base.terms.length !== 2 || exponent !== 2) continue;
+      const [a, b] = base.terms;
+      const k = filterFactors(term, factor => factor !== square);
+      const product = [createTerm(4), k, a, b].reduce(multiplyTerms);
+      const rest = [product, ...terms.filter(other => other !== term)];
+      return [
+        multiplyTerms(k, raiseTerm(createSum([a, negateTerm(b)]), 2)),
+        ...combineLikeTerms(rest.flatMap(other => expandTerm(other))),
+      ];
+    }
+  }
+  return undefined;
+}
+
 /** Adds over a common denominator, and multiplies out brackets only if that shortens the sum. */
 export function addTerms(operands: readonly Term[]): Term {
   const terms = combineLikeTerms(operands);
@@ -118,9 +139,11 @@ export function addTerms(operands: readonly Term[]): Term {
   const commonFactor = findCommonFactor(terms);
   const cofactors = terms.flatMap(term => listSummands(divideTerms(term, commonFactor)));
   const expandedCofactors = combineLikeTerms(cofactors.flatMap(term => expandTerm(term)));
-  const shorterCofactors = [combineLikeTerms(cofactors), expandedCofactors].find(
-    candidate => countFactoredLeaves(candidate) < countLeaves(cofactors),
-  );
+  const shorterCofactors = [
+    combineLikeTerms(cofactors),
+    expandedCofactors,
+    expandAroundSquare(cofactors),
+  ].find(candidate => candidate && countFactoredLeaves(candidate) < countLeaves(cofactors));
   const sum = shorterCofactors ? addTerms(shorterCofactors) : createSum(cofactors);
   return multiplyTerms(commonFactor, sum);
 }
