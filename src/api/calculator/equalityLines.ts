@@ -1,19 +1,17 @@
-import type { Expression, PrintOptions } from '../expression';
+import type { Expression } from '../expression';
 import { type ExtractedPart, extractWideParts } from './extractWideParts';
-import { joinLines, printSymbolLine } from './mathLines';
+import { type LineOptions, joinLines, printSymbolLine } from './mathLines';
 import { splitEquality } from './splitEquality';
 import type { MathLine } from './types';
 import { createSegment, wrapSegments } from './wrapLines';
 
-type Options = Required<PrintOptions>;
-
 /** The part in symbols, with its values substituted, and as one number, each from a new line. */
 function printEvaluation(
   { symbol, original, expression }: ExtractedPart,
-  options: Options,
+  options: LineOptions,
 ): MathLine[] {
   const segments = [
-    ...splitEquality([original], { ...options, values: {} }),
+    ...splitEquality([original], { ...options, values: {}, widths: new Map() }),
     ...splitEquality([expression, { type: 'symbol', name: symbol }], options),
   ];
   return wrapSegments(
@@ -24,7 +22,7 @@ function printEvaluation(
 function printDefinition(
   conjunction: 'where' | 'and',
   { symbol, expression }: ExtractedPart,
-  options: Options,
+  options: LineOptions,
 ): MathLine[] {
   const word = { latex: `\\text{${conjunction} }`, text: conjunction };
   const subject = createSegment('=', joinLines([word, printSymbolLine(symbol)], ' '));
@@ -35,7 +33,7 @@ function printDefinition(
  * Prints `equalities`, each a list of sides, in lines that fit a phone. A part that is too wide is
  * evaluated before them or, if it has no value, named and defined after them.
  */
-export function printEqualities(equalities: Expression[][], inputOptions: Options): MathLine[] {
+export function printEqualities(equalities: Expression[][], inputOptions: LineOptions): MathLine[] {
   const extraction = extractWideParts(equalities, inputOptions);
   const { parts, options } = extraction;
   const evaluatedParts = parts.filter(({ symbol }) => symbol in options.values);

@@ -1,5 +1,6 @@
 /** Estimates the typeset width of an expression in digit widths, without printing it. */
-import type { Expression, PrintOptions } from '../expression';
+import type { Expression } from '../expression';
+import type { LineOptions } from './mathLines';
 
 /** A binary operator with its spacing. */
 export const OPERATOR_WIDTH = 2.5;
@@ -11,18 +12,13 @@ const SLASH_WIDTH = 1;
 const RADICAL_WIDTH = 2;
 const SCRIPT_SCALE = 0.75;
 
-function measureNumber(value: number, { formatNumber }: Required<PrintOptions>): number {
+function measureNumber(value: number, { formatNumber }: LineOptions): number {
   const text = formatNumber(Math.abs(value));
   // "× 10" replaces the "e".
   return text.length + (value < 0 ? SYMBOL_WIDTH : 0) + (text.includes('e') ? OPERATOR_WIDTH : 0);
 }
 
-/** `isExponent` is true inside an exponent, where a quotient takes a slash instead of a bar. */
-export function measureWidth(
-  expression: Expression,
-  options: Required<PrintOptions>,
-  isExponent = false,
-): number {
+function measureNode(expression: Expression, options: LineOptions, isExponent: boolean): number {
   switch (expression.type) {
     case 'number':
       return measureNumber(expression.value, options);
@@ -49,4 +45,18 @@ export function measureWidth(
       return left + right + (operator === '*' ? 0 : OPERATOR_WIDTH);
     }
   }
+}
+
+/** `isExponent` is true inside an exponent, where a quotient takes a slash instead of a bar. */
+export function measureWidth(
+  expression: Expression,
+  options: LineOptions,
+  isExponent = false,
+): number {
+  if (isExponent) return measureNode(expression, options, true);
+  const cachedWidth = options.widths.get(expression);
+  if (cachedWidth !== undefined) return cachedWidth;
+  const width = measureNode(expression, options, false);
+  options.widths.set(expression, width);
+  return width;
 }

@@ -3,13 +3,12 @@
  * bracketed sum with a symbol: r = √(GMm/F) becomes r = √u, with the part u = GMm/F.
  */
 import { hasOperator, replaceNodes, solveParsedEquation } from '../algebra';
-import { type Expression, listSymbols, type PrintOptions, type SymbolValues } from '../expression';
+import { type Expression, listSymbols, type SymbolValues } from '../expression';
 import { areEqual, findWidePart } from './findWidePart';
+import type { LineOptions } from './mathLines';
 
 const ONE: Expression = { type: 'number', value: 1 };
 const PART_NAMES = ['u', 'w', 'z', 'X', 'Y', 'W'];
-
-type Options = Required<PrintOptions>;
 
 export interface ExtractedPart {
   /** Replaces the part. It has a value in the options if the part evaluates to a number. */
@@ -24,7 +23,7 @@ interface Extraction {
   equalities: Expression[][];
   /** Each part follows those that it contains. */
   parts: ExtractedPart[];
-  options: Options;
+  options: LineOptions;
 }
 
 /** Evaluates with the solver, so that a sum that cancels keeps its digits or is exactly 0. */
@@ -65,7 +64,7 @@ function extractNextPart(extraction: Extraction): Extraction {
   const expression = findWidePart(equalities.flat(), options);
   if (!expression) return extraction;
 
-  const original = restoreParts(expression, parts);
+  const original = parts.length === 0 ? expression : restoreParts(expression, parts);
   const valueSymbol = `#${parts.length}`;
   const value = evaluatePart(original, valueSymbol, options.values);
   const symbol = value === undefined ? choosePartName(extraction) : valueSymbol;
@@ -83,6 +82,6 @@ function extractNextPart(extraction: Extraction): Extraction {
 }
 
 /** `equalities` is a list of sides for each equality. A part that they share is extracted once. */
-export function extractWideParts(equalities: Expression[][], options: Options): Extraction {
+export function extractWideParts(equalities: Expression[][], options: LineOptions): Extraction {
   return extractNextPart({ equalities, parts: [], options });
 }

@@ -1,7 +1,8 @@
 /** Chooses the part to take out of a side that line breaks alone cannot fit on a phone. */
 import { hasOperator, isSum, listNodes, listOperands } from '../algebra';
-import { type Expression, listSymbols, PLUS_MINUS_SYMBOL, type PrintOptions } from '../expression';
+import { type Expression, listSymbols, PLUS_MINUS_SYMBOL } from '../expression';
 import { measureWidth } from './expressionWidth';
+import type { LineOptions } from './mathLines';
 import { splitSide } from './splitEquality';
 
 /** In digit widths. A 320-point screen shows a line with such a segment at about 13 points. */
@@ -9,18 +10,28 @@ const MAX_SEGMENT_WIDTH = 35;
 /** A narrower part is about as wide as its value. */
 const MIN_PART_WIDTH = 12;
 
-type Options = Required<PrintOptions>;
-
-function getNodeLabel(node: Expression): string | number {
-  if (node.type === 'number') return node.value;
-  if (node.type === 'binary') return node.operator;
-  return node.type === 'negation' ? node.type : node.name;
-}
-
-export function areEqual(left: Expression, right: Expression): boolean {
-  if (left.type !== right.type || getNodeLabel(left) !== getNodeLabel(right)) return false;
-  const rightOperands = listOperands(right);
-  return listOperands(left).every((operand, index) => areEqual(operand, rightOperands[index]));
+export function areEqual(first: Expression, second: Expression): boolean {
+  switch (first.type) {
+    case 'number':
+      return second.type === 'number' && first.value === second.value;
+    case 'negation':
+      return second.type === 'negation' && areEqual(first.operand, second.operand);
+    case 'call':
+      return (
+        second.type === 'call' &&
+        first.name === second.name &&
+        areEqual(first.argument, second.argument)
+      );
+    case 'binary':
+      return (
+        second.type === 'binary' &&
+        first.operator === second.operator &&
+        areEqual(first.left, second.left) &&
+        areEqual(first.right, second.right)
+      );
+    default:
+      return second.type === first.type && first.name === second.name;
+  }
 }
 
 /**
@@ -36,7 +47,7 @@ function listParts(expression: Expression, isEnclosed = false): Expression[] {
 }
 
 /** The widest part of the segments of `side` that are too wide, unless it has such a part itself. */
-function findInnermostPart(side: Expression, options: Options): Expression | undefined {
+function findInnermostPart(side: Expression, options: LineOptions): Expression | undefined {
   if (measureWidth(side, options) <= MAX_SEGMENT_WIDTH) return undefined;
   const parts = splitSide(side, options)
     .filter(({ expression }) => measureWidth(expression, options) > MAX_SEGMENT_WIDTH)
@@ -47,17 +58,16 @@ function findInnermostPart(side: Expression, options: Options): Expression | und
 }
 
 /** Returns undefined if `sides` fit or cannot be narrowed. Prefers a part that they repeat. */
-export function findWidePart(sides: Expression[], options: Options): Expression | undefined {
+export function findWidePart(sides: Expression[], options: LineOptions): Expression | undefined {
   const part = sides.map(side => findInnermostPart(side, options)).find(Boolean);
   if (!part) return undefined;
-  const nodes = sides.flatMap(listNodes);
   const nestedParts = listNodes(part)
     .filter(node => node.type === 'call')
-    .flatMap(call => listParts(call));
-  const repeatedPart = [part, ...nestedParts].find(
-    candidate =>
-      measureWidth(candidate, options) >= MIN_PART_WIDTH &&
-      nodes.filter(node => areEqual(node, candidate)).length > 1,
-  );
-  return repeatedPart ?? part;
+    .flatMap(call => listParts(call))
+    .filter(nestedPart => measureWidth(nestedPart, options) >= MIN_PART_WIDTH);
+  if (nestedParts.length === 0) return part;
+  const nodes = sides.flatMap(listNodes);
+  const isRepeated = (candidate: Expression): boolean =>
+    nodes.filter(node => areEqual(node, candidate)).length > 1;
+  return [part, ...nestedParts].find(isRepeated) ?? part;
 }

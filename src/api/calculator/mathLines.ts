@@ -13,7 +13,14 @@ import { formatNumber, type NumberFormat } from '../numbers';
 import { appendUnitLabel, printUnitLatex } from '../units';
 import type { MathLine } from './types';
 
-const MAX_CACHED_NUMBERS = 32;
+const MAX_CACHED_UNITS = 16;
+
+const getUnitLatex = memoize(printUnitLatex, MAX_CACHED_UNITS);
+
+export interface LineOptions extends Required<PrintOptions> {
+  /** Caches the width of each subexpression, as printed with `values`. */
+  widths: Map<Expression, number>;
+}
 
 export function joinLines(parts: readonly MathLine[], separator: string): MathLine {
   return {
@@ -31,12 +38,16 @@ export function printSymbolLine(symbol: string): MathLine {
 }
 
 /** Options that print `values` in place of their symbols. */
-export function createPrintOptions(
-  format: NumberFormat,
-  values: SymbolValues = {},
-): Required<PrintOptions> {
-  const formatValue = (value: number): string => formatNumber(value, format);
-  return { values, formatNumber: memoize(formatValue, MAX_CACHED_NUMBERS) };
+export function createPrintOptions(format: NumberFormat, values: SymbolValues = {}): LineOptions {
+  const textsByValue = new Map<number, string>();
+  const formatValue = (value: number): string => {
+    const cachedText = textsByValue.get(value);
+    if (cachedText) return cachedText;
+    const text = formatNumber(value, format);
+    textsByValue.set(value, text);
+    return text;
+  };
+  return { values, formatNumber: formatValue, widths: new Map() };
 }
 
 export function printExpressionLine(expression: Expression, options: PrintOptions): MathLine {
@@ -51,7 +62,7 @@ export function printNumberLine(value: number, format: NumberFormat): MathLine {
 /** `unitText` includes the space that separates it from `number`, if there is one. */
 export function appendUnitText(number: MathLine, unitText: string): MathLine {
   if (unitText.trim() === '') return number;
-  return { latex: number.latex + printUnitLatex(unitText), text: number.text + unitText };
+  return { latex: number.latex + getUnitLatex(unitText), text: number.text + unitText };
 }
 
 export function printQuantityLine({ value, unitId }: Quantity, format: NumberFormat): MathLine {

@@ -54,6 +54,18 @@ export function explainFormula(
   );
 }
 
+/** The rearranged formula is the same from one keystroke to the next, so it is printed once. */
+const getRearrangementPrinter = memoize(
+  (rearrangements: readonly Expression[]) =>
+    memoize((optionsJson: string): MathLine[] => {
+      const { unknown, format }: { unknown: Expression; format: NumberFormat } =
+        JSON.parse(optionsJson);
+      const equalities = rearrangements.map(expression => [unknown, expression]);
+      return printEqualities(equalities, createPrintOptions(format));
+    }, 1),
+  MAX_CACHED_FORMULAS,
+);
+
 function listPeriodIndexLines({ periodIndex }: Explanation, format: NumberFormat): MathLine[] {
   if (!periodIndex) return [];
   const indices = periodIndex.values.map(index => printNumberLine(index, format));
@@ -88,7 +100,6 @@ export function buildSolutionSteps(
   const equation = getEquation(formula.expression);
   const unknown: Expression = { type: 'symbol', name: variable.symbol };
 
-  const options = createPrintOptions(format);
   const rearranged = explanation.rearrangements.map(expression => [unknown, expression]);
   const substituted = rearranged.length > 0 ? rearranged : [[equation.left, equation.right]];
   const isNumeric =
@@ -99,7 +110,9 @@ export function buildSolutionSteps(
     {
       kind: 'rearrange',
       lines: [
-        ...printEqualities(rearranged, options),
+        ...(rearranged.length > 0
+          ? getRearrangementPrinter(explanation.rearrangements)(JSON.stringify({ unknown, format }))
+          : []),
         ...listPeriodIndexLines(explanation, format),
       ],
     },
@@ -107,7 +120,7 @@ export function buildSolutionSteps(
     {
       kind: isNumeric ? 'solve-numerically' : 'substitute',
       lines: [
-        ...printEqualities(substituted, { ...options, values }),
+        ...printEqualities(substituted, createPrintOptions(format, values)),
         ...explanation.contradictions.flatMap(contradiction =>
           printContradiction(contradiction, format),
         ),

@@ -1,11 +1,9 @@
 /** Splits a side that is too wide for a phone at its terms and factors. */
 import { createProduct, hasOperator, isSum, listOperands } from '../algebra';
-import { type Expression, listFactors, PLUS_MINUS_SYMBOL, type PrintOptions } from '../expression';
+import { type Expression, listFactors, PLUS_MINUS_SYMBOL } from '../expression';
 import { measureWidth } from './expressionWidth';
-import { printExpressionLine } from './mathLines';
+import { type LineOptions, printExpressionLine } from './mathLines';
 import { INDENT_WIDTH, MAX_LINE_WIDTH, type Operator, type LineSegment } from './wrapLines';
-
-type Options = Required<PrintOptions>;
 
 /** A whole side, or a term or a group of factors of one. */
 interface SideSegment {
@@ -15,7 +13,7 @@ interface SideSegment {
 }
 
 /** Groups the factors of `product` into products that each fit a line. */
-function splitProduct(product: Expression, options: Options): Expression[] {
+function splitProduct(product: Expression, options: LineOptions): Expression[] {
   const groups: Expression[][] = [[]];
   let groupWidth = 0;
   for (const factor of listFactors(product)) {
@@ -32,7 +30,7 @@ function splitProduct(product: Expression, options: Options): Expression[] {
 }
 
 /** Factors whose product is `term`. A wide fraction becomes several fractions. */
-function splitTerm(term: Expression, options: Options): Expression[] {
+function splitTerm(term: Expression, options: LineOptions): Expression[] {
   if (measureWidth(term, options) <= MAX_LINE_WIDTH) return [term];
   if (term.type === 'negation') {
     const [first, ...rest] = splitTerm(term.operand, options);
@@ -52,8 +50,12 @@ function splitTerm(term: Expression, options: Options): Expression[] {
   );
 }
 
-function splitSummand(operator: Operator, summand: Expression, options: Options): SideSegment[] {
-  const [sign] = listOperands(summand);
+function splitSummand(
+  operator: Operator,
+  summand: Expression,
+  options: LineOptions,
+): SideSegment[] {
+  const sign: Expression | undefined = listOperands(summand)[0];
   const isPlusMinus = sign?.type === 'symbol' && sign.name === PLUS_MINUS_SYMBOL;
   if (operator === '+' && isPlusMinus && hasOperator(summand, '*')) {
     return splitSummand('±', summand.right, options);
@@ -65,7 +67,7 @@ function splitSummand(operator: Operator, summand: Expression, options: Options)
   }));
 }
 
-export function splitSide(side: Expression, options: Options): SideSegment[] {
+export function splitSide(side: Expression, options: LineOptions): SideSegment[] {
   if (measureWidth(side, options) <= MAX_LINE_WIDTH) {
     return [{ operator: '=', expression: side, isOperand: false }];
   }
@@ -76,7 +78,7 @@ export function splitSide(side: Expression, options: Options): SideSegment[] {
 /** A term or a factor takes brackets if it is a sum, or has its own sign after an operator. */
 function printSegment(
   { operator, expression, isOperand }: SideSegment,
-  options: Options,
+  options: LineOptions,
 ): LineSegment {
   const { latex, text } = printExpressionLine(expression, options);
   const hasBrackets = isOperand && (isSum(expression) || (operator !== '=' && /^[−±∓]/.test(text)));
@@ -87,7 +89,7 @@ function printSegment(
 }
 
 /** The segments of the equality of `sides`. */
-export function splitEquality(sides: readonly Expression[], options: Options): LineSegment[] {
+export function splitEquality(sides: readonly Expression[], options: LineOptions): LineSegment[] {
   return sides
     .flatMap(side => splitSide(side, options))
     .map(segment => printSegment(segment, options));

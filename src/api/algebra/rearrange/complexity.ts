@@ -1,5 +1,4 @@
 import type { Expression } from '../../expression';
-import { hasOperator, listOperands } from '../tree';
 
 const SYMBOL_COST = 10;
 const NUMBER_COST = 4;
@@ -8,16 +7,24 @@ const NESTED_FRACTION_COST = 100;
 
 /** True if `expression` prints with a fraction bar, which an exponent never has. */
 export function containsFraction(expression: Expression): boolean {
-  if (hasOperator(expression, '^')) return containsFraction(expression.left);
-  return hasOperator(expression, '/') || listOperands(expression).some(containsFraction);
+  if (expression.type === 'negation') return containsFraction(expression.operand);
+  if (expression.type === 'call') return containsFraction(expression.argument);
+  if (expression.type !== 'binary') return false;
+  const { operator, left, right } = expression;
+  return (
+    operator === '/' || containsFraction(left) || (operator !== '^' && containsFraction(right))
+  );
 }
 
 export function measureComplexity(expression: Expression): number {
-  const operands = listOperands(expression);
-  if (operands.length === 0) return expression.type === 'number' ? NUMBER_COST : SYMBOL_COST;
-  const cost = operands.reduce((total, operand) => total + measureComplexity(operand), 0);
-  if (!hasOperator(expression, '/')) return cost;
-  return cost + (operands.some(containsFraction) ? NESTED_FRACTION_COST : FRACTION_COST);
+  if (expression.type === 'negation') return measureComplexity(expression.operand);
+  if (expression.type === 'call') return measureComplexity(expression.argument);
+  if (expression.type !== 'binary') return expression.type === 'number' ? NUMBER_COST : SYMBOL_COST;
+  const { operator, left, right } = expression;
+  const cost = measureComplexity(left) + measureComplexity(right);
+  if (operator !== '/') return cost;
+  const isNested = containsFraction(left) || containsFraction(right);
+  return cost + (isNested ? NESTED_FRACTION_COST : FRACTION_COST);
 }
 
 /** The first of `candidates` whose expression has the least complexity. */

@@ -12,7 +12,7 @@ import {
   choosePeriodIndexSymbol,
   type Pattern,
   type RearrangementOptions,
-  rearrangePattern,
+  rearrangePatterns,
 } from './rearrangePattern';
 import type { DisplayHints } from './types';
 
@@ -24,9 +24,9 @@ export interface Explanation {
   /**
    * Expressions for the unknown that together give every listed and every rejected root, with
    * `PLUS_MINUS_SYMBOL` as 1 and −1. Empty if the equation is solved numerically, or has the
-   * unknown alone on one side.
+   * unknown alone on one side. The same branches and signs of values give the same array.
    */
-  rearrangements: Expression[];
+  rearrangements: readonly Expression[];
   /** The integer that `rearrangements` contain, if any, and its values at the roots. */
   periodIndex: { symbol: string; values: number[] } | null;
   /** Why there is no root, where a single step shows it. */
@@ -34,10 +34,13 @@ export interface Explanation {
 }
 
 /** `optionsJson` is the cache key, because `memoize` compares keys by identity. */
-function createRearranger(hints: DisplayHints, plan: Plan): (optionsJson: string) => Expression {
+function createRearranger(
+  hints: DisplayHints,
+  plan: Plan,
+): (optionsJson: string) => readonly Expression[] {
   return memoize(optionsJson => {
     const options: RearrangementOptions = JSON.parse(optionsJson);
-    return rearrangePattern(plan, hints, options);
+    return rearrangePatterns(plan, hints, options);
   }, MAX_CACHED_REARRANGEMENTS);
 }
 
@@ -93,9 +96,8 @@ export function explainSolution(
     })),
   );
   const negativeSymbols = Object.keys(values).filter(symbol => values[symbol] < 0);
-  const rearrangements = mergeSignedPatterns(patterns)
-    .map(pattern => JSON.stringify({ pattern, negativeSymbols }))
-    .map(getRearrangers(hints)(plan));
+  const options = { patterns: mergeSignedPatterns(patterns), negativeSymbols };
+  const rearrangements = getRearrangers(hints)(plan)(JSON.stringify(options));
   if (repeatingStep < 0) return { rearrangements, periodIndex: null, contradictions };
 
   const indices = derivations.map(({ branches }) => branches[repeatingStep].periodIndex ?? 0);

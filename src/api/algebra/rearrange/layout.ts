@@ -71,8 +71,8 @@ interface Summand extends SignedExpression {
 }
 
 function createSummand(term: Term, context: LayoutContext): Summand {
-  const product = layOutProduct(term, context);
-  return { ...product, term, cost: measureComplexity(product.magnitude) };
+  const { isNegative, hasPlusMinus, magnitude } = layOutProduct(term, context);
+  return { isNegative, hasPlusMinus, magnitude, term, cost: measureComplexity(magnitude) };
 }
 
 function haveCommonFactor(left: Term, right: Term): boolean {

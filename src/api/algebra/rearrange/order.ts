@@ -19,13 +19,18 @@ export interface SignedExpression {
   magnitude: Expression;
 }
 
+function compareKeys(left: number[], right: number[]): number {
+  const length = Math.min(left.length, right.length);
+  for (let index = 0; index < length; index += 1) {
+    if (left[index] !== right[index]) return left[index] - right[index];
+  }
+  return 0;
+}
+
 function sortByKeys<Item>(items: readonly Item[], listKeys: (item: Item) => number[]): Item[] {
-  if (items.length < 2) return [...items];
   return items
     .map(item => ({ item, keys: listKeys(item) }))
-    .sort(
-      (left, right) => left.keys.map((key, index) => key - right.keys[index]).find(Boolean) ?? 0,
-    )
+    .sort((left, right) => compareKeys(left.keys, right.keys))
     .map(({ item }) => item);
 }
 
@@ -47,7 +52,7 @@ function findSymbolName({ base }: Factor): string | undefined {
 }
 
 function getLetterIndex(symbol: string): number {
-  const [letter] = symbol.split('_');
+  const letter = symbol.split('_')[0];
   return LETTER_ORDER.indexOf(LETTER_ORDER.includes(letter) ? letter : '*');
 }
 
@@ -59,7 +64,8 @@ export function listWrittenProducts(equation: Equation): string[][] {
 }
 
 /** Orders factors as in 2πmr²Δt(a + b)√x sin θ. Symbols written together keep their order. */
-export function sortFactors(factors: readonly Factor[], context: LayoutContext): Factor[] {
+export function sortFactors(factors: readonly Factor[], context: LayoutContext): readonly Factor[] {
+  if (factors.length < 2) return factors;
   const names = factors.flatMap(factor => findSymbolName(factor) ?? []);
   const written = context.writtenProducts.find(product =>
     names.every(name => product.includes(name)),
@@ -79,25 +85,23 @@ export function sortFactors(factors: readonly Factor[], context: LayoutContext):
   });
 }
 
-function getSummandSize({ magnitude }: SignedExpression): number {
-  return magnitude.type === 'number' ? NUMBER_SUMMAND_SIZE : listSymbols(magnitude).length;
-}
-
 /** Orders summands from short to long, but the shortest positive ones first and a ± one last. */
 export function sortSummands(
   summands: readonly SignedExpression[],
   { symbolOrder }: LayoutContext,
 ): readonly SignedExpression[] {
   if (summands.length === 1) return summands;
-  const sorted = sortByKeys(summands, summand => {
+  const entries = summands.map(summand => {
     const { hasPlusMinus, magnitude } = summand;
     const indices = listSymbols(magnitude).map(symbol => symbolOrder.indexOf(symbol));
+    const size = magnitude.type === 'number' ? NUMBER_SUMMAND_SIZE : indices.length;
     // The period index is the only symbol that is not in the equation.
     const trailingTraits = [hasPlusMinus, indices.includes(-1), containsFraction(magnitude)];
-    return [...trailingTraits.map(Number), getSummandSize(summand), ...indices];
+    return { summand, size, keys: trailingTraits.map(Number).concat(size, indices) };
   });
-  const positive = sorted.filter(summand => !summand.isNegative && !summand.hasPlusMinus);
-  const sizes = positive.map(getSummandSize);
-  const leading = positive.filter((_, index) => sizes[index] === sizes[0]);
-  return [...leading, ...sorted.filter(summand => !leading.includes(summand))];
+  const sorted = sortByKeys(entries, entry => entry.keys);
+  const positive = sorted.filter(({ summand }) => !summand.isNegative && !summand.hasPlusMinus);
+  const leading = positive.filter(({ size }) => size === positive[0].size);
+  const trailing = sorted.filter(entry => !leading.includes(entry));
+  return leading.concat(trailing).map(entry => entry.summand);
 }

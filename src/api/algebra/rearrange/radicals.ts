@@ -1,4 +1,5 @@
 import { listDistinctBy } from '../lists';
+import { hasSumInNumerator, serializeFactors } from '../terms/sums';
 import {
   createRadical,
   createTerm,
@@ -71,9 +72,12 @@ export function takeRoot(radicand: Term, index: number, context: LayoutContext):
   const numeratorFactors = extractable.factors.filter(factor => factor.exponent > 0);
   const extractions = [extractable, createTerm(extractable.numerator, 1, numeratorFactors)];
   // Of equally simple forms, the root of a monomial stays whole and the root of a sum does not.
-  const hasSum = radicand.factors.some(({ base, exponent }) => base.kind === 'sum' && exponent > 0);
+  const hasSum = hasSumInNumerator(radicand);
   const outerTerms = hasSum ? [...extractions, createTerm(1)] : [createTerm(1), ...extractions];
-  const distinctTerms = listDistinctBy(outerTerms, outer => JSON.stringify(outer));
+  const distinctTerms = listDistinctBy(
+    outerTerms,
+    outer => `${outer.numerator}/${outer.denominator}*${serializeFactors(outer)}`,
+  );
   const roots = distinctTerms.map(outer =>
     multiplyTerms(
       outer,

@@ -3,6 +3,7 @@ import type { Plan } from '../symbolic/plan';
 import { getTemplate } from '../symbolic/templates';
 import { type Branch, TARGET_SYMBOL } from '../symbolic/types';
 import {
+  containsSymbol,
   createNegation,
   createNumber,
   createResidual,
@@ -23,7 +24,7 @@ const PERIOD_INDEX_SYMBOLS = ['k', 'j', 'k_int'];
 export type Pattern = readonly Branch[];
 
 export interface RearrangementOptions {
-  pattern: Pattern;
+  patterns: Pattern[];
   negativeSymbols: string[];
 }
 
@@ -54,17 +55,19 @@ function composeInverses(
 function simplifyInverse(inverse: Expression, context: LayoutContext): Expression {
   const isAtom = (node: Expression): boolean =>
     isSum(node) && containsFraction(node) && context.writtenKeys.has(serializeExpression(node));
-  const contexts = listNodes(inverse).some(isAtom) ? [context, { ...context, isAtom }] : [context];
+  const contexts = listNodes(inverse).some(isAtom)
+    ? [context, { ...context, isAtom, functionTerms: new Map() }]
+    : [context];
   const forms = contexts.map(candidate => simplifyWithIdentities(inverse, candidate));
   return selectSimplest(forms, form => form);
 }
 
-/** The simplified expression for the unknown along `pattern`. */
-export function rearrangePattern(
+/** The simplified expression for the unknown along each of `patterns`. */
+export function rearrangePatterns(
   plan: Plan,
   hints: DisplayHints,
-  { pattern, negativeSymbols }: RearrangementOptions,
-): Expression {
+  { patterns, negativeSymbols }: RearrangementOptions,
+): Expression[] {
   const periodIndexSymbol = choosePeriodIndexSymbol(hints);
   const residual = createResidual(hints.equation);
   const context: LayoutContext = {
@@ -74,14 +77,18 @@ export function rearrangePattern(
     writtenProducts: listWrittenProducts(hints.equation),
     writtenKeys: new Set(listNodes(residual).map(serializeExpression)),
     sumLayouts: new Map(),
+    negatedSums: new Map(),
+    functionTerms: new Map(),
   };
   const periodIndex = createSymbol(periodIndexSymbol);
-  const simplifyWithSign = (sign: Expression): Expression =>
-    simplifyInverse(composeInverses(plan, pattern, { sign, periodIndex }), context);
-
   const plusMinus = createSymbol(PLUS_MINUS_SYMBOL);
-  const expression = simplifyWithSign(plusMinus);
-  // A leading ∓ is rewritten as ±; only the printer resolves nested signs.
-  const startsWithMinusPlus = /^[^±]*∓/.test(printText(expression));
-  return startsWithMinusPlus ? simplifyWithSign(createNegation(plusMinus)) : expression;
+  return patterns.map(pattern => {
+    const simplifyWithSign = (sign: Expression): Expression =>
+      simplifyInverse(composeInverses(plan, pattern, { sign, periodIndex }), context);
+    const expression = simplifyWithSign(plusMinus);
+    // A leading ∓ is rewritten as ±; only the printer resolves nested signs.
+    const startsWithMinusPlus =
+      containsSymbol(expression, PLUS_MINUS_SYMBOL) && /^[^±]*∓/.test(printText(expression));
+    return startsWithMinusPlus ? simplifyWithSign(createNegation(plusMinus)) : expression;
+  });
 }

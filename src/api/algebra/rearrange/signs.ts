@@ -17,8 +17,12 @@ export function isPlusMinus({ base }: Factor): boolean {
   return base.expression.name === PLUS_MINUS_SYMBOL;
 }
 
-function negateSum(sum: Sum): Sum {
-  return { ...sum, terms: sum.terms.map(negateTerm), isNegated: !sum.isNegated };
+function negateSum(sum: Sum, { negatedSums }: LayoutContext): Sum {
+  const cachedSum = negatedSums.get(sum);
+  if (cachedSum) return cachedSum;
+  const negated = { ...sum, terms: sum.terms.map(negateTerm), isNegated: !sum.isNegated };
+  negatedSums.set(sum, negated).set(negated, sum);
+  return negated;
 }
 
 /** A sum such as n − 1 or 1 − cos θ is always written in the order that makes it positive. */
@@ -43,7 +47,7 @@ function findOpposite({ base, exponent }: Factor, context: LayoutContext): Facto
   if (exponent % 2 === 0 || base.kind === 'radical') return undefined;
   if (base.kind === 'sum') {
     const isFixed = hasFixedOrder(base) || listWrittenSigns(base, context).every(sign => sign > 0);
-    return isFixed ? undefined : { base: negateSum(base), exponent };
+    return isFixed ? undefined : { base: negateSum(base, context), exponent };
   }
   const { expression } = base;
   if (expression.type !== 'call' || expression.name !== 'ln') return undefined;
@@ -63,13 +67,14 @@ function shouldNegateSum(sum: Sum, exponent: number, context: LayoutContext): bo
 }
 
 function orientSums(term: Term, context: LayoutContext): Term {
+  if (!term.factors.some(({ base }) => base.kind === 'sum')) return term;
   let { numerator } = term;
   const factors = term.factors.map(({ base, exponent }): Factor => {
     if (base.kind !== 'sum' || !shouldNegateSum(base, exponent, context)) return { base, exponent };
     numerator *= (-1) ** exponent;
-    return { base: negateSum(base), exponent };
+    return { base: negateSum(base, context), exponent };
   });
-  return { ...term, numerator, factors };
+  return { numerator, denominator: term.denominator, factors };
 }
 
 /** Orients the sums of `term` and moves a minus sign into a factor that can absorb it. */

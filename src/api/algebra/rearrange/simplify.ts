@@ -52,8 +52,7 @@ function createLogarithm(argument: Term, context: LayoutContext): Term {
   return multiplyTerms(createTerm(power), createAtom(logarithm));
 }
 
-function readFunction(node: Expression, context: LayoutContext): Term {
-  if (context.writtenKeys.has(serializeExpression(node))) return readFunctionVerbatim(node);
+function simplifyFunction(node: Expression, context: LayoutContext): Term {
   if (node.type === 'call' && node.name === 'ln') {
     return createLogarithm(readSimplified(node.argument, context), context);
   }
@@ -61,6 +60,14 @@ function readFunction(node: Expression, context: LayoutContext): Term {
   if (!power) return createAtom(mapOperands(node, operand => simplifyExpression(operand, context)));
   const root = takeRoot(readSimplified(power.base, context), power.denominator, context);
   return raiseTerm(root, power.numerator);
+}
+
+function readFunction(node: Expression, context: LayoutContext): Term {
+  const key = serializeExpression(node);
+  if (context.writtenKeys.has(key)) return readFunctionVerbatim(node);
+  const term = context.functionTerms.get(key) ?? simplifyFunction(node, context);
+  context.functionTerms.set(key, term);
+  return term;
 }
 
 function readSimplified(expression: Expression, context: LayoutContext): Term {

@@ -1,5 +1,5 @@
 import type { Equation, Expression, SymbolValues } from '../../expression';
-import type { Term } from '../terms/term';
+import type { Sum, Term } from '../terms/term';
 
 /** What is known about an equation beyond its text. It decides between equivalent forms. */
 export interface DisplayHints {
@@ -21,4 +21,8 @@ export interface LayoutContext extends Pick<DisplayHints, 'typicalValues'> {
   isAtom?: (node: Expression) => boolean;
   /** Caches each sum's layout, which every candidate form around it would otherwise repeat. */
   sumLayouts: Map<readonly Term[], Expression>;
+  /** Gives the negative of each sum one identity, so that `sumLayouts` finds it. */
+  negatedSums: Map<Sum, Sum>;
+  /** Caches each simplified root and call by its serialisation, since branches share them. */
+  functionTerms: Map<string, Term>;
 }

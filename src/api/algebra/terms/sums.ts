@@ -1,7 +1,6 @@
 import {
   type Base,
   createTerm,
-  divideTerms,
   type Factor,
   filterFactors,
   getExponent,
@@ -15,7 +14,7 @@ import {
 
 const MAX_EXPANDED_TERM_COUNT = 128;
 
-function serializeFactors({ factors }: Term): string {
+export function serializeFactors({ factors }: Term): string {
   return factors
     .map(({ base, exponent }) => `${base.key}^${exponent}`)
     .sort()
@@ -23,14 +22,25 @@ function serializeFactors({ factors }: Term): string {
 }
 
 function combineLikeTerms(terms: readonly Term[]): Term[] {
-  const termsByKey = new Map<string, Term>();
+  const keys: string[] = [];
+  const combined: Term[] = [];
   for (const term of terms) {
     const key = serializeFactors(term);
-    const { numerator, denominator } = termsByKey.get(key) ?? createTerm(0);
-    const sumNumerator = numerator * term.denominator + term.numerator * denominator;
-    termsByKey.set(key, createTerm(sumNumerator, denominator * term.denominator, term.factors));
+    const index = keys.indexOf(key);
+    if (index < 0) {
+      keys.push(key);
+      combined.push(term);
+    } else {
+      const { numerator, denominator } = combined[index];
+      const sumNumerator = numerator * term.denominator + term.numerator * denominator;
+      combined[index] = createTerm(sumNumerator, denominator * term.denominator, term.factors);
+    }
   }
-  return Array.from(termsByKey.values()).filter(term => term.numerator !== 0);
+  return combined.filter(term => term.numerator !== 0);
+}
+
+export function hasSumInNumerator({ factors }: Term): boolean {
+  return factors.some(({ base, exponent }) => base.kind === 'sum' && exponent > 0);
 }
 
 /**
@@ -38,6 +48,7 @@ function combineLikeTerms(terms: readonly Term[]): Term[] {
  * a factor if expanding it would exceed `MAX_EXPANDED_TERM_COUNT`.
  */
 export function expandTerm(term: Term, shouldExpand: (sum: Sum) => boolean = () => true): Term[] {
+  if (!hasSumInNumerator(term)) return term.numerator === 0 ? [] : [term];
   let products = [createTerm(term.numerator, term.denominator)];
   for (const factor of term.factors) {
     const { base, exponent } = factor;
@@ -105,7 +116,7 @@ function createSum(writtenTerms: readonly Term[]): Term {
 
 /** Removes the brackets of ±(a + b). */
 function listSummands(term: Term): Term[] {
-  const [factor] = term.factors;
+  const factor = term.factors[0];
   const isBareFactor =
     term.factors.length === 1 && factor.exponent === 1 && Math.abs(term.numerator) === 1;
   if (!isBareFactor || term.denominator !== 1 || factor.base.kind !== 'sum') return [term];
@@ -131,19 +142,26 @@ function expandAroundSquare(terms: readonly Term[]): Term[] | undefined {
   return undefined;
 }
 
+function listEquivalentSums(terms: readonly Term[]): Term[][] {
+  const combined = combineLikeTerms(terms);
+  if (!terms.some(hasSumInNumerator)) return [combined];
+  const expanded = combineLikeTerms(terms.flatMap(term => expandTerm(term)));
+  const aroundSquare = expandAroundSquare(terms);
+  return aroundSquare ? [combined, expanded, aroundSquare] : [combined, expanded];
+}
+
 /** Adds over a common denominator, and multiplies out brackets only if that shortens the sum. */
 export function addTerms(operands: readonly Term[]): Term {
   const terms = combineLikeTerms(operands);
   if (terms.length <= 1) return terms[0] ?? createTerm(0);
 
   const commonFactor = findCommonFactor(terms);
-  const cofactors = terms.flatMap(term => listSummands(divideTerms(term, commonFactor)));
-  const expandedCofactors = combineLikeTerms(cofactors.flatMap(term => expandTerm(term)));
-  const shorterCofactors = [
-    combineLikeTerms(cofactors),
-    expandedCofactors,
-    expandAroundSquare(cofactors),
-  ].find(candidate => candidate && countFactoredLeaves(candidate) < countLeaves(cofactors));
+  const reciprocal = raiseTerm(commonFactor, -1);
+  const cofactors = terms.flatMap(term => listSummands(multiplyTerms(term, reciprocal)));
+  const leafCount = countLeaves(cofactors);
+  const shorterCofactors = listEquivalentSums(cofactors).find(
+    candidate => countFactoredLeaves(candidate) < leafCount,
+  );
   const sum = shorterCofactors ? addTerms(shorterCofactors) : createSum(cofactors);
   return multiplyTerms(commonFactor, sum);
 }

@@ -53,7 +53,10 @@ export function createTerm(
   denominator = 1,
   factors: readonly Factor[] = [],
 ): Term {
-  const divisor = getGreatestCommonDivisor(numerator, denominator) * (denominator < 0 ? -1 : 1);
+  const divisor =
+    denominator === 1
+      ? 1
+      : getGreatestCommonDivisor(numerator, denominator) * (denominator < 0 ? -1 : 1);
   return {
     numerator: numerator / divisor,
     denominator: denominator / divisor,
@@ -73,32 +76,41 @@ export function createRadical(expression: Expression, radicand: Term, index: num
 }
 
 export function getExponent(term: Term, key: string): number {
-  return term.factors.find(factor => factor.base.key === key)?.exponent ?? 0;
+  for (const factor of term.factors) if (factor.base.key === key) return factor.exponent;
+  return 0;
 }
 
 /** Drops zero exponents and replaces (√x)² with x. */
 function reduceFactors(numerator: number, denominator: number, factors: Factor[]): Term {
   const remainingFactors: Factor[] = [];
   const radicands: Term[] = [];
-  for (const { base, exponent } of factors) {
+  for (const factor of factors) {
+    const { base, exponent } = factor;
     if (exponent === 0) continue;
     if (base.kind === 'radical' && exponent % base.index === 0) {
       radicands.push(raiseTerm(base.radicand, exponent / base.index));
     } else {
-      remainingFactors.push({ base, exponent });
+      remainingFactors.push(factor);
     }
   }
   return radicands.reduce(multiplyTerms, createTerm(numerator, denominator, remainingFactors));
 }
 
 export function multiplyTerms(left: Term, right: Term): Term {
-  return reduceFactors(left.numerator * right.numerator, left.denominator * right.denominator, [
-    ...left.factors.map(({ base, exponent }) => ({
-      base,
-      exponent: exponent + getExponent(right, base.key),
-    })),
-    ...right.factors.filter(({ base }) => getExponent(left, base.key) === 0),
-  ]);
+  const numerator = left.numerator * right.numerator;
+  const denominator = left.denominator * right.denominator;
+  if (left.factors.length === 0) return createTerm(numerator, denominator, right.factors);
+  if (right.factors.length === 0) return createTerm(numerator, denominator, left.factors);
+  const factors: Factor[] = [];
+  for (const factor of left.factors) {
+    const { base, exponent } = factor;
+    const addedExponent = getExponent(right, base.key);
+    factors.push(addedExponent === 0 ? factor : { base, exponent: exponent + addedExponent });
+  }
+  for (const factor of right.factors) {
+    if (getExponent(left, factor.base.key) === 0) factors.push(factor);
+  }
+  return reduceFactors(numerator, denominator, factors);
 }
 
 /** `power` is an integer. */
@@ -114,8 +126,8 @@ export function divideTerms(dividend: Term, divisor: Term): Term {
   return multiplyTerms(dividend, raiseTerm(divisor, -1));
 }
 
-export function negateTerm(term: Term): Term {
-  return { ...term, numerator: -term.numerator };
+export function negateTerm({ numerator, denominator, factors }: Term): Term {
+  return { numerator: -numerator, denominator, factors };
 }
 
 export function filterFactors(term: Term, predicate: (factor: Factor) => boolean): Term {

@@ -40,6 +40,11 @@ export interface Fragment {
   startsWithDigit?: boolean;
 }
 
+/** A fragment whose `text` begins with that of `first`. */
+export function extendFragment(first: Fragment, text: string, precedence: number): Fragment {
+  return { text, precedence, startsWithDigit: first.startsWithDigit };
+}
+
 export function addBrackets({ text }: Fragment, { notation }: PrintContext): Fragment {
   return { text: notation.printBrackets(text), precedence: PRECEDENCE.atom };
 }
@@ -74,10 +79,12 @@ export function listFactors(expression: Expression): Expression[] {
 }
 
 export function printNumber(value: number, { notation, formatNumber }: PrintContext): Fragment {
-  const [mantissa, exponent] = formatNumber(Math.abs(value)).replace('e+', 'e').split('e');
+  const digits = formatNumber(Math.abs(value));
+  const exponentIndex = digits.indexOf('e');
+  const exponent = exponentIndex < 0 ? '' : digits.slice(exponentIndex + 1).replace('+', '');
   const text = exponent
-    ? notation.printScientific(mantissa, exponent)
-    : notation.printDecimal(mantissa);
+    ? notation.printScientific(digits.slice(0, exponentIndex), exponent)
+    : notation.printDecimal(digits);
   if (value < 0) return { text: notation.printSigned('-', text), precedence: PRECEDENCE.signed };
   return {
     text,

@@ -3,6 +3,7 @@ import { type BinaryExpression, type Expression, TRIGONOMETRIC_FUNCTIONS } from 
 import {
   addBrackets,
   delimitOperand,
+  extendFragment,
   findSubstitutedValue,
   type Fragment,
   isLetter,
@@ -32,7 +33,7 @@ function printSum(
   const sign = combineSigns(operator, signedRight.sign);
   const rightText = printTerm(sign ? signedRight.operand : right, context);
   const text = context.notation.printSum(leftFragment.text, sign ?? operator, rightText);
-  return { ...leftFragment, text, precedence: PRECEDENCE.sum };
+  return extendFragment(leftFragment, text, PRECEDENCE.sum);
 }
 
 function printProduct(
@@ -57,7 +58,7 @@ function printProduct(
   });
   const { printJuxtaposition, multiplicationSign } = context.notation;
   const text = groups.map(printJuxtaposition).join(multiplicationSign);
-  return { ...fragments[0], text, precedence: PRECEDENCE.product };
+  return extendFragment(fragments[0], text, PRECEDENCE.product);
 }
 
 function printInlineQuotient({ left, right }: BinaryExpression, context: PrintContext): Fragment {
@@ -76,7 +77,7 @@ function printInlineQuotient({ left, right }: BinaryExpression, context: PrintCo
     context,
   );
   const text = notation.printQuotient(numerator.text, denominator.text, false);
-  return { ...numerator, text, precedence: PRECEDENCE.quotient };
+  return extendFragment(numerator, text, PRECEDENCE.quotient);
 }
 
 function printQuotient(quotient: BinaryExpression, context: PrintContext): Fragment {
@@ -90,7 +91,7 @@ function printQuotient(quotient: BinaryExpression, context: PrintContext): Fragm
     printNode(quotient.right, context).text,
     true,
   );
-  return { ...numerator, text, precedence: PRECEDENCE.factor };
+  return extendFragment(numerator, text, PRECEDENCE.factor);
 }
 
 function printRoot(
@@ -124,15 +125,16 @@ function printAbsoluteValue(
 }
 
 function printExponent(exponent: Expression, context: PrintContext, placement: Placement): string {
-  const fragment = printNode(exponent, { ...context, isExponent: true });
+  // Most exponents are a number, which prints the same at either level.
+  const exponentContext = exponent.type === 'number' ? context : { ...context, isExponent: true };
+  const fragment = printNode(exponent, exponentContext);
+  if (context.notation.isTwoDimensional) return fragment.text;
   const { sign, operand } = splitSign(exponent);
   const isInteger =
     (sign === '+' || sign === '-') &&
     operand.type === 'number' &&
     /^\d+$/.test(context.formatNumber(operand.value));
-  return context.notation.isTwoDimensional || isInteger
-    ? fragment.text
-    : delimitOperand(fragment, context, placement);
+  return isInteger ? fragment.text : delimitOperand(fragment, context, placement);
 }
 
 function printPower(
@@ -151,7 +153,7 @@ function printPower(
     baseFragment.text,
     printExponent(exponent, context, placement),
   );
-  return { ...baseFragment, text, precedence: PRECEDENCE.factor };
+  return extendFragment(baseFragment, text, PRECEDENCE.factor);
 }
 
 function printNamedCall(

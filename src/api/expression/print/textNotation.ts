@@ -1,6 +1,9 @@
+import { memoize } from '../memoize';
 import { formatSuperscript } from '../scriptCharacters';
 import { printSymbolText } from '../symbols';
 import type { NamedFunction, Notation, Sign } from './notation';
+
+const MAX_CACHED_EXPONENTS = 32;
 
 const SIGNS: Readonly<Record<Sign, string>> = { '+': '+', '-': '−', '±': '±', '∓': '∓' };
 const FUNCTION_WORDS: Readonly<Record<NamedFunction, string>> = {
@@ -13,6 +16,8 @@ const FUNCTION_WORDS: Readonly<Record<NamedFunction, string>> = {
   ln: 'ln',
   log: 'log₁₀',
 };
+
+const printSuperscript = memoize(formatSuperscript, MAX_CACHED_EXPONENTS);
 
 /** Whether `factor` starts with a function name or a symbol such as `kB` or `R(eq)`. */
 function isWord(factor: string): boolean {
@@ -31,7 +36,7 @@ export const TEXT_NOTATION: Notation = {
   multiplicationSign: ' × ',
   equalsSign: ' = ',
   printDecimal: digits => digits,
-  printScientific: (mantissa, exponent) => `${mantissa} × 10${formatSuperscript(exponent)}`,
+  printScientific: (mantissa, exponent) => `${mantissa} × 10${printSuperscript(exponent)}`,
   printSymbol: printSymbolText,
   printBrackets: content => `(${content})`,
   printSigned: (sign, operand) => SIGNS[sign] + operand,
@@ -39,7 +44,7 @@ export const TEXT_NOTATION: Notation = {
   printJuxtaposition,
   printQuotient: (numerator, denominator) => `${numerator}/${denominator}`,
   printPower: (base, exponent) =>
-    /^−?\d+$/.test(exponent) ? base + formatSuperscript(exponent) : `${base}^${exponent}`,
+    /^−?\d+$/.test(exponent) ? base + printSuperscript(exponent) : `${base}^${exponent}`,
   printRoot: (radicand, degree) => (degree === 2 ? '√' : '∛') + radicand,
   printAbsoluteValue: operand => `|${operand}|`,
   printFunctionName: name => FUNCTION_WORDS[name],
