@@ -4,10 +4,9 @@ import { type Expression, listSymbols, PLUS_MINUS_SYMBOL } from '../expression';
 import { measureWidth } from './expressionWidth';
 import type { LineOptions } from './mathLines';
 import { splitSide } from './splitEquality';
+import { MAX_SEGMENT_WIDTH } from './wrapLines';
 
-/** In digit widths. A 320-point screen shows a line with such a segment at about 13 points. */
-const MAX_SEGMENT_WIDTH = 35;
-/** A narrower part is about as wide as its value. */
+/** In digit widths. A narrower part is about as wide as its value. */
 const MIN_PART_WIDTH = 12;
 
 export function areEqual(first: Expression, second: Expression): boolean {

@@ -3,7 +3,13 @@ import { createProduct, hasOperator, isSum, listOperands } from '../algebra';
 import { type Expression, listFactors, PLUS_MINUS_SYMBOL } from '../expression';
 import { measureWidth } from './expressionWidth';
 import { type LineOptions, printExpressionLine } from './mathLines';
-import { INDENT_WIDTH, MAX_LINE_WIDTH, type Operator, type LineSegment } from './wrapLines';
+import {
+  INDENT_WIDTH,
+  MAX_LINE_WIDTH,
+  MAX_SEGMENT_WIDTH,
+  type Operator,
+  type LineSegment,
+} from './wrapLines';
 
 /** A whole side, or a term or a group of factors of one. */
 interface SideSegment {
@@ -37,6 +43,7 @@ function splitTerm(term: Expression, options: LineOptions): Expression[] {
     return [{ ...term, operand: first }, ...rest];
   }
   if (!hasOperator(term, '/')) return splitProduct(term, options);
+  if (measureWidth(term, options) <= MAX_SEGMENT_WIDTH) return [term];
   const numeratorFactors = splitProduct(term.left, options);
   const denominatorFactors = splitProduct(term.right, options);
   return Array.from(

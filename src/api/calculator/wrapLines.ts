@@ -3,6 +3,8 @@ import type { MathLine } from './types';
 
 /** In digit widths, about 260 points at the font size of the working. */
 export const MAX_LINE_WIDTH = 32;
+/** The page shrinks a line with such a segment to about 13 points on a 320-point screen. */
+export const MAX_SEGMENT_WIDTH = 35;
 /** The indent and the operator that start a continuation line. */
 export const INDENT_WIDTH = 2 * OPERATOR_WIDTH;
 
@@ -40,7 +42,8 @@ export function wrapSegments([first, ...rest]: readonly LineSegment[]): MathLine
     const latex = `${OPERATORS[operator].latex} ${line.latex}`;
     const text = `${OPERATORS[operator].text} ${line.text}`;
     const overflows = lineWidth + OPERATOR_WIDTH + width > MAX_LINE_WIDTH;
-    if (startsLine || (overflows && lineWidth > 2 * INDENT_WIDTH)) {
+    const canBreak = operator === '*' || lineWidth > 2 * INDENT_WIDTH;
+    if (startsLine || (overflows && canBreak)) {
       lines.push({ latex: `\\quad {} ${latex}`, text });
       lineWidth = INDENT_WIDTH + width;
     } else {

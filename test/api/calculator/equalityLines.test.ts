@@ -24,6 +24,12 @@ test('a radicand that fits stays in place', () => {
   expect(printTexts(['x = sqrt(a*b)'])).toEqual(['x = √((1.111111)(2.222222))']);
 });
 
+test('a fraction that is only a little too wide stays whole', () => {
+  expect(printTexts(['x = a*b*c*y/2'], { ...VALUES, y: 1.2345 })).toEqual([
+    'x = (1.111111)(2.222222)(3.333333)(1.2345)/2',
+  ]);
+});
+
 test('a wide radicand is evaluated before the equality', () => {
   expect(printLines(['x = sqrt(a*b + c*d)'])).toEqual([
     { text: 'ab + cd', latex: 'ab + cd' },
