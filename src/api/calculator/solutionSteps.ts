@@ -4,6 +4,7 @@ import {
   type DisplayHints,
   explainSolution,
   type Explanation,
+  listNodes,
 } from '../algebra';
 import { type Formula, type FormulaVariable, getVariable } from '../catalog';
 import { type Expression, getEquation, memoize, type SymbolValues } from '../expression';
@@ -80,6 +81,10 @@ function printContradiction(
   { left, right, limit }: Contradiction,
   format: NumberFormat,
 ): MathLine[] {
+  const hasOverflowed = [left, right]
+    .flatMap(listNodes)
+    .some(node => node.type === 'number' && !Number.isFinite(node.value));
+  if (hasOverflowed) return [];
   const segments = splitEquality([left, right], createPrintOptions(format));
   if (limit) segments.push(createSegment(limit.relation, printNumberLine(limit.value, format)));
   return wrapSegments(segments);

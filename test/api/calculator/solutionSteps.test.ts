@@ -96,6 +96,13 @@ test.each([
   expect(substitute.at(-1)).toBe(cause);
 });
 
+test('a cause with a number that overflows is omitted', () => {
+  const request = createRequest('t', 's', { x: '1e268 m', v: '1 m/s', a: '1e126 m/s2' });
+  expect(printWorking('displacement-from-final-velocity-and-acceleration', request)).toEqual({
+    substitute: ['1 × 10²⁶⁸ = (1)t − (1 × 10¹²⁶)t²/2'],
+  });
+});
+
 test('invalid input has no working', () => {
   expect(printWorking('newtons-second-law', createRequest('F', 'N', { m: '2 kg' }))).toEqual({});
 });
