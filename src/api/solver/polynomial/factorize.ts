@@ -19,15 +19,18 @@ function reduceModuloPrime(polynomial: Polynomial): Polynomial {
   return trimLeadingZeros(polynomial.map(coefficient => coefficient % PRIME));
 }
 
-/** A sufficient condition for being coprime, which needs only small integers. */
-function isCoprimeModuloPrime(left: Polynomial, right: Polynomial): boolean {
+/**
+ * An upper bound on the degree of the gcd, which needs only small integers. It is that degree unless
+ * `PRIME` happens to divide a subresultant. The degree of `right` must not exceed that of `left`.
+ */
+export function getMaxGcdDegree(left: Polynomial, right: Polynomial): number {
   let dividend = reduceModuloPrime(left);
   let divisor = reduceModuloPrime(right);
-  if (dividend.length < left.length) return false;
+  if (dividend.length < left.length) return getDegree(right);
   while (getDegree(divisor) > 0) {
     [dividend, divisor] = [divisor, reduceModuloPrime(getPseudoRemainder(dividend, divisor))];
   }
-  return getDegree(divisor) === 0;
+  return getDegree(divisor.length > 0 ? divisor : dividend);
 }
 
 /**
@@ -58,7 +61,7 @@ export function getLastSubresultant(left: Polynomial, right: Polynomial): Polyno
 /** The primitive gcd of two non-zero polynomials. */
 export function findPolynomialGcd(left: Polynomial, right: Polynomial): Polynomial {
   if (left.length < right.length) return findPolynomialGcd(right, left);
-  if (getDegree(right) === 0 || isCoprimeModuloPrime(left, right)) return [1n];
+  if (getDegree(right) === 0 || getMaxGcdDegree(left, right) === 0) return [1n];
   const divisor = getLastSubresultant(left, right);
   // Rescaling to the leading coefficient of `left` removes most of the content without a gcd.
   const multiple = scalePolynomial(divisor, getLeadingCoefficient(left));
