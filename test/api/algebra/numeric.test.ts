@@ -35,6 +35,36 @@ test.each([
   expectRoots(result.roots, roots);
 });
 
+// The expected values are from mpmath at 80 digits.
+test.each([
+  ['x - sin(x) = 1e-15', [1.8171205928421396e-5]],
+  ['x - atan(x) = 1e-24', [1.4422495703074084e-8]],
+  ['asin(x) - x = 1e-24', [1.8171205928321396e-8]],
+  ['exp(x) - 1 - x = 1e-20', [-1.4142135624064284e-10, 1.4142135623397617e-10]],
+  ['x - ln(1 + x) = 1e-20', [-1.4142135623064284e-10, 1.4142135624397617e-10]],
+  ['1/sin(x) - 1/x = 1e-8', [5.999999999999998e-8]],
+  ['(1 - cos(x))/x = 1e-12', [2e-12]],
+  ['x*(1/sqrt(1 - x^2) - 1) = 1e-30', [1.2599210498948733e-10]],
+])('finds the roots of %s, whose terms cancel in doubles', (text, roots) => {
+  expectRoots(solveForX(text, -0.5, 0.5).roots, roots, 1e-10);
+});
+
+test('finds no second root where cancellation exceeds the accurate arithmetic', () => {
+  expectRoots(solveForX('sqrt(x^2 + x) - x = 0.4999999999').roots, [1249999999.5], 1e-6);
+});
+
+test.each([
+  ['log(x)/x = 1.6e-19', 0.5, 2, 1],
+  ['(-2*x)^x*(2*x + 1) = 1.6e-19', -1, -0.1, -0.5],
+  ['exp(-x) = 1e19*(-sqrt(2) - x)', -2, 0, -Math.SQRT2],
+])('finds the root of %s, which is within rounding of a grid point', (text, min, max, root) => {
+  expectRoots(solveForX(text, min, max).roots, [root]);
+});
+
+test('keeps every digit of a simple root whose unknown cancels in part', () => {
+  expectRoots(solveForX('sqrt(x) - 3e8 - 3 + x = x').roots, [(3e8 + 3) ** 2]);
+});
+
 test('finds a double root in every period', () => {
   const { roots } = solveForX('sin(x) + cos(x) = sqrt(2)', -10, 10);
   expectRoots(roots, [(-7 * PI) / 4, PI / 4, (9 * PI) / 4], 1e-10);
@@ -66,6 +96,7 @@ test.each([
   ['an asymptote', 'sqrt(x^2 + 1) = x'],
   ['an absorbed constant', 'x + 1 = x'],
   ['a removable singularity', '(1 - cos(x))/x^2 = 0.5'],
+  ['an underflow beside 0', 'x*exp((x/x)^(x/2)) = 0'],
   ['a near miss', 'ln(x) = x - 0.999999999'],
 ])('%s is not a root', (_, text) => {
   expect(solveForX(text).status).toBe('no-solution');

@@ -1,8 +1,10 @@
 import type { FunctionName } from '../../expression';
 import {
+  addEstimates,
   cancelResidue,
   createEstimate,
   createExact,
+  createInput,
   divideEstimates,
   type Estimate,
   MAX_ROUNDING_TOLERANCE,
@@ -14,11 +16,13 @@ import {
   UNDEFINED,
   UNDERFLOW,
 } from './arithmetic';
+import { estimateSeries, isSeriesArgument } from './series';
 
 const { abs, cos, max, min, sin, sqrt } = Math;
 const { EPSILON } = Number;
 
 const ONE = createExact(1);
+const TWO = createExact(2);
 const UNIT_INTERVAL: Estimate = { value: 0, low: 0, error: 1 };
 /** Below this argument, exp and cos are computed as 1 plus an accurate small part. */
 const SMALL_ARGUMENT = 0.5;
@@ -40,7 +44,9 @@ function estimateSquareRoot(argument: Estimate): Estimate {
   return createEstimate(root, correction, error / (root + sqrt(max(value - error, 0))));
 }
 
-function estimateExponential({ value, low, error }: Estimate): Estimate {
+function estimateExponential(argument: Estimate): Estimate {
+  const { value, low, error } = argument;
+  if (isSeriesArgument(value, error)) return addEstimates(ONE, estimateSeries('expm1', argument));
   const power = Math.exp(value);
   if (abs(power) < MIN_NORMAL) return UNDERFLOW;
   const powerError = power * Math.expm1(error);
@@ -50,15 +56,19 @@ function estimateExponential({ value, low, error }: Estimate): Estimate {
 }
 
 function estimateLogarithm(
-  { value, low, error }: Estimate,
+  argument: Estimate,
   getLogarithm: (value: number) => number,
-  slopeAtOne: number,
+  slopeAtOne: Estimate,
 ): Estimate {
+  const { value, low, error } = argument;
+  if (isSeriesArgument(value - 1, error)) {
+    return multiplyEstimates(slopeAtOne, estimateSeries('log1p', subtractEstimates(argument, ONE)));
+  }
   if (value <= 0) return value === 0 ? UNDEFINED : NOT_REAL;
   const naturalError = error < value ? -Math.log1p(-error / value) : Infinity;
-  const correction = (slopeAtOne * low) / value;
+  const correction = (slopeAtOne.value * low) / value;
   return cancelResidue(
-    createRounded(getLogarithm(value), correction, slopeAtOne * naturalError),
+    createRounded(getLogarithm(value), correction, slopeAtOne.value * naturalError),
     1,
   );
 }
@@ -70,11 +80,17 @@ function estimateSinusoid(angle: Estimate, value: number, slope: number): Estima
 }
 
 function estimateSine(angle: Estimate): Estimate {
-  return angle === UNDERFLOW ? angle : estimateSinusoid(angle, sin(angle.value), cos(angle.value));
+  if (angle === UNDERFLOW) return angle;
+  if (isSeriesArgument(angle.value, angle.error)) return estimateSeries('sin', angle);
+  return estimateSinusoid(angle, sin(angle.value), cos(angle.value));
 }
 
 function estimateCosine(angle: Estimate): Estimate {
   const { value, error } = angle;
+  if (isSeriesArgument(value, error)) {
+    const halfSine = estimateSine(divideEstimates(angle, TWO));
+    return subtractEstimates(ONE, multiplyEstimates(TWO, multiplyEstimates(halfSine, halfSine)));
+  }
   return abs(value) < SMALL_ARGUMENT
     ? createEstimate(1, -2 * sin(value / 2) ** 2, (abs(value) + error / 2) * error)
     : estimateSinusoid(angle, cos(value), -sin(value));
@@ -86,6 +102,8 @@ function estimateMagnitude(argument: Estimate): Estimate {
 
 /** asin and acos as atan2 of `ratio` and √(1 − ratio²), which stays accurate next to ±1. */
 function estimateAngle(ratio: Estimate, name: 'asin' | 'acos'): Estimate {
+  if (name === 'asin' && isSeriesArgument(ratio.value, ratio.error))
+    return estimateSeries(name, ratio);
   const complement = estimateSquareRoot(subtractEstimates(ONE, multiplyEstimates(ratio, ratio)));
   if (complement === NOT_REAL) return NOT_REAL;
   const [sine, cosine] = name === 'asin' ? [ratio, complement] : [complement, ratio];
@@ -96,7 +114,9 @@ function estimateAngle(ratio: Estimate, name: 'asin' | 'acos'): Estimate {
   );
 }
 
-function estimateArctangent({ value, low, error }: Estimate): Estimate {
+function estimateArctangent(ratio: Estimate): Estimate {
+  const { value, low, error } = ratio;
+  if (isSeriesArgument(value, error)) return estimateSeries('atan', ratio);
   const maxSlope = 1 / (1 + max(abs(value) - error, 0) ** 2);
   return createRounded(Math.atan(value), maxSlope * low, maxSlope * error);
 }
@@ -109,8 +129,8 @@ export const FUNCTION_ESTIMATORS: Record<FunctionName, (argument: Estimate) => E
   acos: ratio => estimateAngle(ratio, 'acos'),
   atan: ratio => (ratio === UNDERFLOW ? ratio : estimateArctangent(ratio)),
   exp: estimateExponential,
-  ln: argument => estimateLogarithm(argument, Math.log, 1),
-  log: argument => estimateLogarithm(argument, Math.log10, Math.LOG10E),
+  ln: argument => estimateLogarithm(argument, Math.log, ONE),
+  log: argument => estimateLogarithm(argument, Math.log10, createInput(Math.LOG10E)),
   sqrt: estimateSquareRoot,
   abs: estimateMagnitude,
 };

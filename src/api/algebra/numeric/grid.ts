@@ -61,6 +61,7 @@ export function createGrid({ min, max }: Problem, breakpoints: readonly number[]
 
 /** The two ascending grids that close in on `feature` from below and from above. */
 export function createLocalGrids({ kind, x, start, end }: Feature): number[][] {
+  if (start === end) return [];
   const offsets = kind === 'root' ? ROOT_OFFSETS : SINGULARITY_OFFSETS;
   return [
     offsets.map(offset => x - offset * (x - start)),

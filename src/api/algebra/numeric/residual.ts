@@ -20,8 +20,10 @@ const SAMPLE_TOLERANCE = 4 * Number.EPSILON;
 /** A residual must exceed its error bound by this factor for the point to be a clear non-root. */
 const NON_ROOT_MARGIN = 32;
 const CONVERGENCE_RATIO = 1e-6;
+/** Relative to the root. A simple root's residual is 1e9 times its rounding at this distance. */
+const CONVERGENCE_RADIUS = 1e-7;
 /** The relative distance at which the surroundings of a root are tested. */
-const NEIGHBOURHOOD_RADIUS = 0.01;
+export const NEIGHBOURHOOD_RADIUS = 0.01;
 
 /** The work of one node in double-double arithmetic. */
 const ESTIMATE_WORK = 10;
@@ -39,6 +41,8 @@ export interface Residual {
   sample: RealFunction;
   /** In double-double arithmetic, which is much slower. */
   evaluateAccurately: RealFunction;
+  /** The sign of `evaluateAccurately`, or 0 if its error bound allows either sign. */
+  getProvenSign: (x: number) => number;
   classifyPoint: (x: number) => PointClass;
   /** A negative base to a varying exponent is real at isolated points only. */
   hasNegativeBase: (x: number) => boolean;
@@ -100,6 +104,10 @@ export function compileResidual(problem: Problem, budget: WorkBudget): Residual 
       return abs(value) < SAMPLE_TOLERANCE * getTermSize(x) ? 0 : value;
     },
     evaluateAccurately: x => estimateAt(createExact(x)).value,
+    getProvenSign: x => {
+      const { value, error } = estimateAt(createExact(x));
+      return abs(value) > error ? Math.sign(value) : 0;
+    },
     classifyPoint: x => {
       const estimate = estimateAt(createInput(x));
       if (estimate === UNDERFLOW || !Number.isFinite(estimate.value + estimate.error)) {
@@ -117,6 +125,25 @@ export function compileResidual(problem: Problem, budget: WorkBudget): Residual 
 }
 
 /**
+ * True if `evaluate` falls towards `x` from both sides, as it does at a root and not at a pole or a
+ * jump. `start` or `end` can be `x` itself, so each side is also tested at `CONVERGENCE_RADIUS`.
+ */
+export function isConvergent(
+  evaluate: RealFunction,
+  x: number,
+  start: number,
+  end: number,
+): boolean {
+  const magnitude = abs(evaluate(x));
+  const isFarAbove = (point: number): boolean => {
+    const outerMagnitude = abs(evaluate(point));
+    return outerMagnitude < Infinity && magnitude < CONVERGENCE_RATIO * outerMagnitude;
+  };
+  const radius = CONVERGENCE_RADIUS * abs(x);
+  return [start, x - radius].some(isFarAbove) && [end, x + radius].some(isFarAbove);
+}
+
+/**
  * True if `x` is a root and the equation clearly fails, or ends, on both sides of it: at `start` and
  * `end`, or close by. An asymptote also holds within rounding, but not at an isolated point.
  */
@@ -128,14 +155,9 @@ export function isIsolatedRoot(
 ): boolean {
   const pointClass = classifyPoint(x);
   // Beside a pole the error bound is as large as the residual too, but the residual does not fall.
-  if (pointClass === 'near-root') {
-    const outerMagnitude = Math.min(abs(evaluate(start)), abs(evaluate(end)));
-    const hasConverged =
-      Number.isFinite(outerMagnitude) && abs(evaluate(x)) < CONVERGENCE_RATIO * outerMagnitude;
-    if (!hasConverged) return false;
-  } else if (pointClass !== 'root') {
-    return false;
-  }
+  const isRoot =
+    pointClass === 'root' || (pointClass === 'near-root' && isConvergent(evaluate, x, start, end));
+  if (!isRoot) return false;
 
   const classifySide = (limit: number, neighbour: number): PointClass =>
     classifyPoint(limit) === 'non-root' ? 'non-root' : classifyPoint(neighbour);

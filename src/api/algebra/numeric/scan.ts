@@ -1,3 +1,4 @@
+import { findAccurateRoot, findCancelledRoots, listZeroRuns } from './cancelledRoots';
 import { bisectBoundary, findSignChange, findMinimumNearZero, refineExtremum } from './refine';
 import { isIsolatedRoot, type Residual } from './residual';
 
@@ -10,24 +11,14 @@ const ROOT_TOLERANCE = 1e-12;
 
 /** A point that needs a finer grid around it, out to `start` and `end`. */
 export interface Feature {
-  kind: 'root' | 'singularity';
+  /** `noise` is a sign change that only rounding causes. */
+  kind: 'root' | 'singularity' | 'noise';
   x: number;
   start: number;
   end: number;
 }
 
 type FoundPoint = Pick<Feature, 'kind' | 'x'>;
-
-/** Repeats the search in double-double arithmetic, for a residual that cancels in doubles. */
-function findAccurateRoot(
-  { evaluateAccurately, classifyPoint }: Residual,
-  start: number,
-  end: number,
-): number | undefined {
-  if (sign(evaluateAccurately(start)) * sign(evaluateAccurately(end)) !== -1) return undefined;
-  const root = findSignChange(evaluateAccurately, start, end);
-  return classifyPoint(root) === 'root' ? root : undefined;
-}
 
 function refineRoot(residual: Residual, x: number, start: number, end: number): number {
   const slope = (residual.evaluate(end) - residual.evaluate(start)) / (end - start);
@@ -46,7 +37,7 @@ function resolveSignChange(residual: Residual, start: number, end: number): Foun
 
   // Cancellation in doubles may have moved or invented the sign change.
   const root = findAccurateRoot(residual, start, end);
-  if (root === undefined) return [];
+  if (root === undefined) return [{ kind: 'noise', x }];
   // A wide error bound makes `evaluateAccurately` 0 on an interval, in which `x` is more precise.
   return [{ kind: 'root', x: residual.evaluateAccurately(x) === 0 ? x : root }];
 }
@@ -72,6 +63,21 @@ function resolveMinimum(residual: Residual, bracket: readonly number[]): FoundPo
 function resolveDomainEdge(residual: Residual, inside: number, outside: number): FoundPoint[] {
   const [x] = bisectBoundary(point => !Number.isNaN(residual.evaluate(point)), inside, outside);
   return [{ kind: isIsolatedRoot(residual, x) ? 'root' : 'singularity', x }];
+}
+
+/** Replaces the `noise` among `features`, and the zeros among `samples`, with the roots they hide. */
+function replaceNoise(
+  residual: Residual,
+  features: Feature[],
+  points: readonly number[],
+  samples: readonly number[],
+): Feature[] {
+  const reliableFeatures = features.filter(feature => feature.kind !== 'noise');
+  const hasNoise = reliableFeatures.length < features.length;
+  const roots = (hasNoise ? [points] : listZeroRuns(points, samples)).flatMap(noisyPoints =>
+    findCancelledRoots(residual, noisyPoints),
+  );
+  return reliableFeatures.concat(roots.map(x => ({ kind: 'root', x, start: x, end: x })));
 }
 
 /** Finds the roots, poles and domain edges that the ascending `points` reveal, within the budget. */
@@ -122,7 +128,7 @@ export function scanGrid(residual: Residual, points: readonly number[]): Feature
     }
     previousIndex = index;
   }
-  return features;
+  return replaceNoise(residual, features, points, samples);
 }
 
 export function listRoots(features: readonly Feature[]): number[] {

@@ -13,6 +13,7 @@ import {
   compileResidual,
   isCancellationArtifact,
   isIsolatedRoot,
+  NEIGHBOURHOOD_RADIUS,
   type PointClass,
   type Residual,
 } from './residual';
@@ -71,7 +72,15 @@ function findExactRoots(residual: Residual, breakpoints: number[], bounds: numbe
   ];
 }
 
-/** Neighbouring roots are one root if the equation holds within rounding between them. */
+/** True if the equation holds within rounding between the roots `start` and `end`. */
+function isSameRoot(residual: Residual, start: number, end: number): boolean {
+  const interiorPoint = start + INTERIOR_FRACTION * (end - start);
+  // `classifyPoint` allows for the rounding of x, which explains only a small distance.
+  return end - start < NEIGHBOURHOOD_RADIUS * Math.abs(end)
+    ? ['root', 'near-root'].includes(residual.classifyPoint(interiorPoint))
+    : residual.evaluateAccurately(interiorPoint) === 0;
+}
+
 function mergeRoots(residual: Residual, exactRoots: number[], scannedRoots: number[]): number[] {
   const roots: number[] = [];
   for (const root of sortDistinct([...exactRoots, ...scannedRoots])) {
@@ -80,7 +89,7 @@ function mergeRoots(residual: Residual, exactRoots: number[], scannedRoots: numb
     const isDistinct =
       roots.length === 0 ||
       (isExact && exactRoots.includes(previous)) ||
-      residual.classifyPoint(previous + INTERIOR_FRACTION * (root - previous)) !== 'root';
+      !isSameRoot(residual, previous, root);
     if (isDistinct) roots.push(root);
     else if (isExact) roots[roots.length - 1] = root;
   }
@@ -88,10 +97,10 @@ function mergeRoots(residual: Residual, exactRoots: number[], scannedRoots: numb
 }
 
 /** A triple root satisfies the equation within rounding whatever its last ten digits are. */
-function roundMultipleRoot({ classifyPoint }: Residual, x: number): number {
+function roundMultipleRoot({ classifyPoint, evaluateAccurately }: Residual, x: number): number {
   const rounded = Number(x.toPrecision(MULTIPLE_ROOT_DIGITS));
   const interiorPoint = x + INTERIOR_FRACTION * (rounded - x);
-  return classifyPoint(rounded) === 'root' && classifyPoint(interiorPoint) === 'root' ? rounded : x;
+  return evaluateAccurately(rounded) === 0 && classifyPoint(interiorPoint) === 'root' ? rounded : x;
 }
 
 /** Searches the range of `problem`. `bounds` are the unknown's own, which may be narrower. */
