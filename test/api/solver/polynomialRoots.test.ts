@@ -50,6 +50,11 @@ describe('roots', () => {
     expect(realParts).toEqual([5, -5e-91, -5e-91, 0, 0]);
   });
 
+  test('accepts a real part that is too small for a double as 0', () => {
+    const realParts = listRealParts('(x^2 + 2e-25)(x^13 + 6e95x^2 + 3e-100x^2 + 1)');
+    expect(realParts.filter(real => real === 0)).toHaveLength(4);
+  });
+
   test('finds roots whose powers overflow and underflow doubles', () => {
     expect(listRealParts('(x^2 - 1e-300)(x - 2)(x - 1e250)')).toEqual([-1e-150, 1e-150, 2, 1e250]);
   });
@@ -60,6 +65,11 @@ describe('roots', () => {
   ])('rounds a root of %s that is halfway between two doubles to %d', (input, expected) => {
     expect(listRealParts(input)).toContain(expected);
   });
+});
+
+test('refuses a repeated root whose gcd needs longer integers than Hermes has', () => {
+  const result = solveEquation('(x - 1)^2 ((x + 1.6462284849984576747)^15 + 1)');
+  expect(result.reason).toBe('too-many-digits');
 });
 
 describe('error bounds', () => {

@@ -13,7 +13,8 @@ import {
 } from './polynomial';
 
 const PRIME = 2147483629n;
-const MAX_SUBRESULTANT_BIT_LENGTH = 32768;
+/** Hermes throws RangeError for a BigInt of about 65,536 bits. */
+const MAX_REMAINDER_BIT_LENGTH = 65_000;
 
 function reduceModuloPrime(polynomial: Polynomial): Polynomial {
   return trimLeadingZeros(polynomial.map(coefficient => coefficient % PRIME));
@@ -33,6 +34,18 @@ export function getMaxGcdDegree(left: Polynomial, right: Polynomial): number {
   return getDegree(divisor.length > 0 ? divisor : dividend);
 }
 
+function getMaxBitLength(polynomial: Polynomial): number {
+  return Math.max(...polynomial.map(estimateBitLength));
+}
+
+/** As `getPseudoRemainder`, but throws RefusalException if its integers could be too long. */
+function getBoundedRemainder(dividend: Polynomial, divisor: Polynomial): Polynomial {
+  const stepCount = dividend.length - divisor.length + 1;
+  const bitLength = getMaxBitLength(dividend) + stepCount * getMaxBitLength(divisor);
+  if (bitLength > MAX_REMAINDER_BIT_LENGTH) throw new RefusalException('too-many-digits');
+  return getPseudoRemainder(dividend, divisor);
+}
+
 /**
  * The last non-zero term of the subresultant remainder sequence: a multiple of the gcd. For coprime
  * polynomials it is a constant, which tends to 0 as a root of one approaches a root of the other.
@@ -43,17 +56,14 @@ export function getLastSubresultant(left: Polynomial, right: Polynomial): Polyno
   let divisor = right;
   let leading = 1n;
   let subresultant = 1n;
-  let remainder = getPseudoRemainder(dividend, divisor);
+  let remainder = getBoundedRemainder(dividend, divisor);
   while (remainder.length > 0) {
     const degreeGap = BigInt(dividend.length - divisor.length);
     dividend = divisor;
     divisor = divideExactly(remainder, [leading * subresultant ** degreeGap]);
-    if (Math.max(...divisor.map(estimateBitLength)) > MAX_SUBRESULTANT_BIT_LENGTH) {
-      throw new RefusalException('too-many-digits');
-    }
     leading = getLeadingCoefficient(dividend);
     subresultant = (subresultant * leading ** degreeGap) / subresultant ** degreeGap;
-    remainder = getPseudoRemainder(dividend, divisor);
+    remainder = getBoundedRemainder(dividend, divisor);
   }
   return divisor;
 }

@@ -19,6 +19,8 @@ import { differentiatePolynomial, getDegree, type Polynomial } from './polynomia
 /** A disc is this many bits smaller than its distance to every other disc and each axis it misses. */
 const SEPARATION_BIT_COUNT = 80n;
 const RADIUS_BIT_COUNT = 8;
+/** A part below 2 to this power rounds to the double 0. */
+const UNDERFLOW_EXPONENT = -1075n;
 
 interface EnclosedRoot {
   /** In the upper half-plane. A part is 0 if the inclusion disc contains a point where it is 0. */
@@ -60,8 +62,15 @@ function isSeparated(left: EnclosedRoot, right: EnclosedRoot): boolean {
  * A disc can meet the imaginary axis although its root is beside it. A root on the axis is also a
  * root of p(−x), so no more discs may have a mirror image than p(x) and p(−x) have common roots.
  */
-function hasFalseImaginaryRoot(squareFree: Polynomial, roots: readonly EnclosedRoot[]): boolean {
-  if (roots.every(root => root.center.real !== 0n)) return false;
+function hasFalseImaginaryRoot(
+  squareFree: Polynomial,
+  roots: readonly EnclosedRoot[],
+  precision: bigint,
+): boolean {
+  const underflowLimit = 1n << (precision + UNDERFLOW_EXPONENT);
+  const isDecided = ({ center, minDistance }: EnclosedRoot): boolean =>
+    center.real !== 0n || minDistance < underflowLimit;
+  if (roots.every(isDecided)) return false;
   const mirroredCount = roots
     .filter(({ center, minDistance }) => {
       const mirrorImage = { center: { ...center, real: -center.real }, minDistance };
@@ -87,5 +96,6 @@ export function isolateRoots(squareFree: Polynomial, precision: bigint): Complex
     roots.push(root);
     quotient = deflatePolynomial(quotient, root.center, precision);
   }
-  return hasFalseImaginaryRoot(squareFree, roots) ? undefined : roots.map(root => root.center);
+  if (hasFalseImaginaryRoot(squareFree, roots, precision)) return undefined;
+  return roots.map(root => root.center);
 }
