@@ -17,5 +17,6 @@ export function hasInaccuratePhase(expression: Expression, values: SymbolValues 
     typeof values[symbol] === 'number' ? createInput(values[symbol]) : createExact(0);
   return listNodes(expression)
     .flatMap(node => findPhase(node) ?? [])
-    .some(phase => estimateExpression(phase, estimateSymbol).error > MAX_PHASE_ERROR);
+    .map(phase => estimateExpression(phase, estimateSymbol))
+    .some(({ low, error }) => Math.abs(low) + error > MAX_PHASE_ERROR);
 }

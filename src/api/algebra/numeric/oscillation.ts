@@ -140,7 +140,7 @@ export function scanOscillatingGrid(
   pendingCells.sort((left, right) => getCellRank(left) - getCellRank(right));
   for (let cellCount = 0; cellCount < MAX_CELL_COUNT; cellCount += 1) {
     const cell = pendingCells.shift();
-    if (!cell) return { features, isComplete: !unresolvedCells.some(hasSignChange) };
+    if (!cell) break;
     if (residual.budget.remainingWork <= 0 || hasEnoughRootsBefore(cell)) {
       return { features, isComplete: false };
     }
@@ -154,5 +154,6 @@ export function scanOscillatingGrid(
       enqueueCell((start + end) / 2, end);
     }
   }
-  return { features, isComplete: !pendingCells.some(hasEndInDomain) };
+  const isComplete = !pendingCells.some(hasEndInDomain) && !unresolvedCells.some(hasSignChange);
+  return { features, isComplete };
 }

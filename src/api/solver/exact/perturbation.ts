@@ -38,7 +38,8 @@ export function createConstantReaders(): Variants<ConstantReader> {
     const weight =
       PERTURBATION_WEIGHTS[magnitudes.indexOf(magnitude) % PERTURBATION_WEIGHTS.length];
     const { mantissa, exponent } = readNominalConstant(value);
-    const offset = Math.round(Number(mantissa) * weight * Number.EPSILON);
+    // On Hermes 0.12, `Number(mantissa)` is wrong from 2^63.
+    const offset = Math.round(Number(String(mantissa)) * weight * Number.EPSILON);
     return { mantissa: mantissa + BigInt(offset), exponent };
   }
 
