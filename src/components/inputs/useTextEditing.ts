@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 import {
   applyTextEdit,
@@ -47,6 +47,8 @@ export function useTextEditing(
   });
 
   const [lastTypedText, setLastTypedText] = useState('');
+  // A new object at each render would move the caret again, and undo the selection that focus made.
+  const endCaret = useMemo(() => createCaret(text.length), [text]);
 
   useEffect(() => {
     const wasReplacedByParent = text !== editorRef.current.text;
@@ -91,7 +93,7 @@ export function useTextEditing(
   return {
     applyEdit,
     inputProps: {
-      selection: controlled.text === text ? controlled.selection : createCaret(text.length),
+      selection: controlled.text === text ? controlled.selection : endCaret,
       selectTextOnFocus: isNumber && !isActive && text !== lastTypedText,
       onChangeText: handleTextChange,
       onSelectionChange: event => handleSelectionChange(event.nativeEvent.selection),
