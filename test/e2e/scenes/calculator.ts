@@ -48,6 +48,14 @@ export const calculatorScenes: Scene[] = [
   { name: 'calculator-ambiguous-exponent', open: page => solveForAcceleration(page, '2×10−6') },
   { name: 'calculator-arithmetic', open: page => solveForAcceleration(page, '6.6e25÷7') },
   { name: 'calculator-undefined', open: page => solveForAcceleration(page, '0') },
+  {
+    name: 'calculator-angle-too-large',
+    open: async page => {
+      await openCalculator(page, 'Travelling wave');
+      await pressButton(page, 'Try an example');
+      await fillFields(page, { 'Angular frequency': '3e15', Time: '10' });
+    },
+  },
   { name: 'calculator-page-failed', query: 'fail=page', open: page => solveForAcceleration(page) },
   {
     name: 'calculator-two-roots',
@@ -67,6 +75,7 @@ export const calculatorScenes: Scene[] = [
   { name: 'calculator-many-variables', open: page => openCalculator(page, "Bernoulli's equation") },
   createWorkingScene('calculator-working-long', "Bernoulli's equation", /speed.* 2|second.* speed/),
   createWorkingScene('calculator-working-angle', 'Projectile range', /angle/),
+  createWorkingScene('calculator-working-wide', 'Projectile trajectory', /for horizontal/),
   createWorkingScene('calculator-working-numeric', "Planck's radiation law", /for wavelength/),
   createSheetScene('calculator-result-units', /^Result unit/),
   createSheetScene('calculator-input-units', /^Unit for mass/),

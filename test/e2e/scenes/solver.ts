@@ -32,6 +32,8 @@ export const solverScenes: Scene[] = [
   { name: 'solver-typing', open: page => enterEquation(page, 'x^3 − 2x^2 + x = 2') },
   createSubmittedScene('solver-repeated-roots', '(x − 0.7)^2 (x^4 + 1e-21x + 1e-28) = 0'),
   createSubmittedScene('solver-search-range', 'tan(θ) = θ'),
+  createSubmittedScene('solver-search-incomplete', 'x^2/sin(e^x) = 1'),
+  createSubmittedScene('solver-angle-too-large', 'x = sin(1e20)'),
   createSubmittedScene('solver-parse-error', '2sinx + 1 = 0'),
   createSubmittedScene('solver-no-solution', 'x/(x − 2) = 2/(x − 2)'),
   createSubmittedScene('solver-system', ['I1 = I2 + I3', '2I1 + 7I2 = 12', 'I2/3 = I3/7']),
