@@ -97,3 +97,23 @@ describe('a light wave', () => {
     expect(result).toEqual({ status: 'undefined', cause: 'angle-too-large' });
   });
 });
+
+describe('rejected angles do not count towards the limit of 20 roots', () => {
+  const light = { I_0: '45 W/m2', lambda: '633 nm' };
+
+  test('a wide slit lists 20 minima', () => {
+    const inputs = { ...light, I: '0 W/m2', a: '1000 um' };
+    expect(solveById('single-slit-intensity', 'theta', 'deg', inputs)).toMatchObject({
+      roots: { length: 20 },
+      isTruncated: true,
+    });
+  });
+
+  test('a narrow slit is searched completely', () => {
+    const inputs = { ...light, I: '1e-4 W/m2', a: '2.5 um' };
+    expect(solveById('single-slit-intensity', 'theta', 'deg', inputs)).toMatchObject({
+      roots: { length: 6 },
+      isSearchIncomplete: false,
+    });
+  });
+});

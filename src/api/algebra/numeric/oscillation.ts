@@ -83,11 +83,15 @@ function countDistinct(roots: readonly number[]): number {
   return new Set(roots.map(root => root.toPrecision(DISTINCT_ROOT_DIGITS))).size;
 }
 
-/** Scans `points`, visiting oscillating cells in listing order until enough roots are found. */
+/**
+ * Scans `points`, visiting oscillating cells in listing order until enough roots are found within
+ * `bounds`, which are the unknown's own and may be narrower than those of `problem`.
+ */
 export function scanOscillatingGrid(
   residual: Residual,
   points: readonly number[],
   problem: Problem,
+  [lowerBound, upperBound]: readonly number[],
   hasOmittedBreakpoints: boolean,
 ): ScanOutcome {
   const { unknown, values } = problem;
@@ -133,7 +137,9 @@ export function scanOscillatingGrid(
 
   function hasEnoughRootsBefore(cell: Cell): boolean {
     if (features.length <= MAX_ROOT_COUNT) return false;
-    const earlierRoots = listRoots(features).filter(root => getRank(root) < getCellRank(cell));
+    const earlierRoots = listRoots(features).filter(
+      root => root >= lowerBound && root <= upperBound && getRank(root) < getCellRank(cell),
+    );
     return earlierRoots.length > MAX_ROOT_COUNT && countDistinct(earlierRoots) > MAX_ROOT_COUNT;
   }
 

@@ -115,9 +115,10 @@ export function searchRoots(problem: Problem, bounds: number[]): SearchOutcome |
   const rootIntervals = intervals.filter((_, index) => classes[index] === 'root');
   if (rootIntervals.length > 0 && !classes.includes('non-root')) return 'indeterminate';
 
+  const hasOmittedBreakpoints = breakpoints.length >= MAX_BREAKPOINT_COUNT;
   const { features, isComplete: isScanComplete } =
     listPhases(problem).length > 0
-      ? scanOscillatingGrid(residual, points, problem, breakpoints.length >= MAX_BREAKPOINT_COUNT)
+      ? scanOscillatingGrid(residual, points, problem, bounds, hasOmittedBreakpoints)
       : { features: scanGrid(residual, points), isComplete: true };
   const nearbyFeatures = features
     .flatMap(createLocalGrids)
