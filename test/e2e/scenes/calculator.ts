@@ -40,6 +40,23 @@ function createWorkingScene(name: string, formulaName: string, unknown: RegExp):
   };
 }
 
+function createEditedExampleScene(
+  name: string,
+  formulaName: string,
+  unknown: RegExp,
+  textsByName: Record<string, string>,
+): Scene {
+  return {
+    name,
+    open: async page => {
+      await openCalculator(page, formulaName);
+      await selectRadio(page, unknown);
+      await pressButton(page, 'Try an example');
+      await fillFields(page, textsByName);
+    },
+  };
+}
+
 export const calculatorScenes: Scene[] = [
   { name: 'calculator-empty', open: page => openTool(page, 'Calculator') },
   { name: 'calculator-typing', open: page => solveForAcceleration(page) },
@@ -48,14 +65,19 @@ export const calculatorScenes: Scene[] = [
   { name: 'calculator-ambiguous-exponent', open: page => solveForAcceleration(page, '2×10−6') },
   { name: 'calculator-arithmetic', open: page => solveForAcceleration(page, '6.6e25÷7') },
   { name: 'calculator-undefined', open: page => solveForAcceleration(page, '0') },
-  {
-    name: 'calculator-angle-too-large',
-    open: async page => {
-      await openCalculator(page, 'Travelling wave');
-      await pressButton(page, 'Try an example');
-      await fillFields(page, { 'Angular frequency': '3e15', Time: '10' });
-    },
-  },
+  { name: 'calculator-out-of-range', open: page => solveForAcceleration(page, '3e-308') },
+  createEditedExampleScene('calculator-angle-too-large', 'Travelling wave', /for displacement/, {
+    'Angular frequency': '3e15',
+    Time: '10',
+  }),
+  createEditedExampleScene('calculator-search-incomplete', 'Single slit intensity', /for angle/, {
+    'Intensity at the angle': '44',
+    'Slit width': '1e5',
+  }),
+  createEditedExampleScene('calculator-search-truncated', 'Single slit intensity', /for angle/, {
+    'Intensity at the angle': '50',
+    'Slit width': '1e5',
+  }),
   { name: 'calculator-page-failed', query: 'fail=page', open: page => solveForAcceleration(page) },
   {
     name: 'calculator-two-roots',
