@@ -16,6 +16,12 @@ async function solveForAcceleration(page: Page, mass = '2') {
   await fillFields(page, { 'Net force': '10', Mass: mass });
 }
 
+async function openExample(page: Page, formulaName: string, unknown: RegExp) {
+  await openCalculator(page, formulaName);
+  await selectRadio(page, unknown);
+  await pressButton(page, 'Try an example');
+}
+
 function createSheetScene(name: string, buttonName: string | RegExp): Scene {
   return {
     name,
@@ -30,9 +36,7 @@ function createWorkingScene(name: string, formulaName: string, unknown: RegExp):
   return {
     name,
     open: async page => {
-      await openCalculator(page, formulaName);
-      await selectRadio(page, unknown);
-      await pressButton(page, 'Try an example');
+      await openExample(page, formulaName, unknown);
       await page.frameLocator('iframe >> visible=true').locator('.step').last().waitFor();
       await waitForStableLayout(page);
       await getButton(page, 'Clear values').scrollIntoViewIfNeeded();
@@ -49,9 +53,7 @@ function createEditedExampleScene(
   return {
     name,
     open: async page => {
-      await openCalculator(page, formulaName);
-      await selectRadio(page, unknown);
-      await pressButton(page, 'Try an example');
+      await openExample(page, formulaName, unknown);
       await fillFields(page, textsByName);
     },
   };
